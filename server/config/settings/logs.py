@@ -1,0 +1,30 @@
+"""Logging to standard error, with a request id and without personal data."""
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "filters": {"request_id": {"()": "neighborly.core.request_logging.RequestIdFilter"}},
+    "formatters": {
+        "default": {"format": "%(asctime)s %(levelname)s [%(request_id)s] %(name)s: %(message)s"},
+    },
+    "handlers": {
+        "console": {
+            "class": "logging.StreamHandler",
+            "filters": ["request_id"],
+            "formatter": "default",
+        },
+    },
+    "root": {"handlers": ["console"], "level": "INFO"},
+    "loggers": {
+        # Its warnings hold the client address and whatever was typed as the username.
+        "axes": {"level": "ERROR"},
+        "django": {"handlers": [], "level": "INFO"},
+        # RequestLoggingMiddleware already logs each 4xx response.
+        "django.request": {"level": "ERROR"},
+        # At INFO, httpx logs the SMS gateway URL: credentials, phone number and code.
+        "httpx": {"level": "WARNING"},
+        # At INFO, uvicorn logs client addresses and query strings, which hold coordinates.
+        "uvicorn.access": {"handlers": [], "propagate": False},
+        "uvicorn.error": {"level": "WARNING"},
+    },
+}

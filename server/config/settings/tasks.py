@@ -1,0 +1,22 @@
+"""Celery."""
+
+from datetime import timedelta
+
+from config.settings.storage import REDIS_OPTIONS, REDIS_URL
+
+CELERY_BROKER_URL = REDIS_URL
+# With Celery's defaults, publishing a task blocks a request for 40 s on an unresponsive Redis.
+CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_OPTIONS, "max_retries": 0}
+CELERY_TASK_PUBLISH_RETRY = False
+# A worker keeps reconnecting for as long as Redis is down.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+
+CELERY_BEAT_SCHEDULE = {
+    "delete-expired-codes": {
+        "task": "neighborly.accounts.tasks.delete_expired_codes",
+        "schedule": timedelta(minutes=10),
+    },
+}

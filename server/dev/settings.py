@@ -1,0 +1,30 @@
+"""Development settings: the production settings with local defaults and recording senders."""
+
+import phonenumbers
+
+import dev.environment  # noqa: F401
+
+# isort: split
+from config import settings as production
+from config.settings import *
+
+INSTALLED_APPS = [*production.INSTALLED_APPS, "corsheaders", "dev"]
+MIDDLEWARE = [
+    "corsheaders.middleware.CorsMiddleware",
+    "dev.middleware.RequestHostMiddleware",
+    *production.MIDDLEWARE,
+]
+ROOT_URLCONF = "dev.urls"
+
+# A phone connects by this computer's LAN address, and the browser preview from another port.
+ALLOWED_HOSTS = ["*"]
+CORS_ALLOW_ALL_ORIGINS = True
+SOCKETIO_ALLOWED_ORIGINS = "*"
+
+SMS_SENDER = "dev.sms.ConsoleSmsSender"
+SMS_ALLOWED_REGIONS = [*production.SMS_ALLOWED_REGIONS, *sorted(phonenumbers.SUPPORTED_REGIONS)]
+
+EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+IS_EMAIL_AVAILABLE = True
+
+WHITENOISE_AUTOREFRESH = True

@@ -1,0 +1,11 @@
+#!/usr/bin/env python
+import os
+import sys
+
+from django.core.management import execute_from_command_line
+
+if __name__ == "__main__":
+    os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+    # A migration or an import runs far longer than the query timeout of a request.
+    os.environ.setdefault("DATABASE_TIMEOUT_SECONDS", "3600")
+    execute_from_command_line(sys.argv)

@@ -1,0 +1,39 @@
+from uuid import UUID
+
+from django.db.models import Q
+
+from neighborly.accounts.models import Block, User
+from neighborly.core.errors import NotFoundError
+
+
+def get_user(user_id: UUID) -> User:
+    """Return an app user, deleted ones included. Operators are not visible to the app."""
+    try:
+        return User.objects.get(id=user_id, is_staff=False)
+    except User.DoesNotExist:
+        raise NotFoundError(f"user {user_id} does not exist") from None
+
+
+def find_user_by_token(token_key: str) -> User | None:
+    """Return the token's user, unless the account is deleted or suspended."""
+    user = User.objects.filter(auth_token__key=token_key).first()
+    return user if user and user.is_active else None
+
+
+def has_blocked(*, blocker_id: UUID, blocked_id: UUID) -> bool:
+    return Block.objects.filter(blocker_id=blocker_id, blocked_id=blocked_id).exists()
+
+
+def is_blocked_between(first_user_id: UUID, second_user_id: UUID) -> bool:
+    """Return whether either user has blocked the other."""
+    user_ids = [first_user_id, second_user_id]
+    return Block.objects.filter(blocker_id__in=user_ids, blocked_id__in=user_ids).exists()
+
+
+def get_blocked_user_ids(user_id: UUID) -> set[UUID]:
+    """Return the users who have blocked `user_id`, and those whom that user has blocked."""
+    blocks = Block.objects.filter(Q(blocker_id=user_id) | Q(blocked_id=user_id))
+    return {
+        blocked_id if blocker_id == user_id else blocker_id
+        for blocker_id, blocked_id in blocks.values_list("blocker_id", "blocked_id")
+    }

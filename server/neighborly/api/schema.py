@@ -1,0 +1,72 @@
+"""Error responses and post-processing hooks of the OpenAPI schema."""
+
+import re
+from http import HTTPStatus
+from typing import Any
+
+from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
+from drf_spectacular.utils import OpenApiResponse
+from rest_framework import serializers
+
+ERROR_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/Error"}}}
+
+
+class ErrorSerializer(serializers.Serializer):
+    code = serializers.CharField(help_text="Stable identifier by which a client selects its text.")
+    message = serializers.CharField(help_text="Technical English, for logs.")
+    field_errors = serializers.DictField(
+        child=serializers.ListField(child=serializers.CharField()), required=False
+    )
+    retry_after_seconds = serializers.IntegerField(required=False)
+    remaining_attempts = serializers.IntegerField(required=False)
+
+
+def describe_errors(*status_codes: int) -> dict[int, Any]:
+    """Return `responses` entries for errors beyond those of `add_common_error_responses`."""
+    return {
+        status_code: OpenApiResponse(ErrorSerializer, description=HTTPStatus(status_code).phrase)
+        for status_code in status_codes
+    }
+
+
+def add_common_error_responses(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    for path, operations in result["paths"].items():
+        for method, operation in operations.items():
+            responses = {
+                str(status.value): {"description": status.phrase, "content": ERROR_CONTENT}
+                for status in _list_common_error_statuses(path, method, operation)
+            }
+            responses.update(operation["responses"])
+            operation["responses"] = dict(sorted(responses.items()))
+    return result
+
+
+def camelize_parameters(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    """Rename query and path parameters, which drf-spectacular's camel-case hook leaves as is."""
+    result["paths"] = {_camelize_name(path): item for path, item in result["paths"].items()}
+    for operations in result["paths"].values():
+        for operation in operations.values():
+            for parameter in operation.get("parameters", []):
+                parameter["name"] = _camelize_name(parameter["name"])
+    return result
+
+
+def _camelize_name(name: str) -> str:
+    return re.sub(camelize_re, underscore_to_camel, name)
+
+
+def _list_common_error_statuses(
+    path: str, method: str, operation: dict[str, Any]
+) -> list[HTTPStatus]:
+    statuses = [
+        HTTPStatus.BAD_REQUEST,
+        HTTPStatus.INTERNAL_SERVER_ERROR,
+        HTTPStatus.SERVICE_UNAVAILABLE,
+    ]
+    if any(operation.get("security", [])):
+        statuses.append(HTTPStatus.UNAUTHORIZED)
+    if "{" in path:
+        statuses.append(HTTPStatus.NOT_FOUND)
+    if method != "get":
+        statuses += [HTTPStatus.REQUEST_ENTITY_TOO_LARGE, HTTPStatus.TOO_MANY_REQUESTS]
+    return statuses

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from rest_framework.authtoken.models import Token
+from rest_framework.test import APIClient
+
+
+def create_api_client(user):
+    token, _ = Token.objects.get_or_create(user=user)
+    return APIClient(headers={"Authorization": f"Token {token.key}"})
+
+
+def get_error(response):
+    """Return the status and the error code, for comparison with a pair like (404, "not_found")."""
+    return response.status_code, response.json().get("code")
+
+
+def get_field_errors(response):
+    assert get_error(response) == (400, "validation_failed"), response.content
+    return response.json()["fieldErrors"]
+
+
+def get_result_ids(response):
+    assert response.status_code == 200, response.content
+    return [UUID(row["id"]) for row in response.json()["results"]]
