@@ -24,6 +24,8 @@ SOCKETIO_ALLOWED_ORIGINS = "*"
 SMS_SENDER = "dev.sms.ConsoleSmsSender"
 SMS_ALLOWED_REGIONS = [*production.SMS_ALLOWED_REGIONS, *sorted(phonenumbers.SUPPORTED_REGIONS)]
 
+PUSH_SENDER = "dev.push.RecordingPushSender"
+
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 IS_EMAIL_AVAILABLE = True
 

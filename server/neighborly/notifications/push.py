@@ -1,0 +1,60 @@
+import logging
+from dataclasses import dataclass
+from typing import Any, Protocol
+
+from django.conf import settings
+from django.utils.module_loading import import_string
+
+from neighborly.accounts.models import User
+
+logger = logging.getLogger(__name__)
+
+
+class PushGatewayError(Exception):
+    """The gateway did not accept the notification, so a retry cannot duplicate it."""
+
+
+class PushTokenExpiredError(Exception):
+    """The device no longer receives notifications at this token."""
+
+
+@dataclass(frozen=True)
+class PushNotification:
+    token: str
+    title: str
+    body: str
+    badge: int
+    path: str
+
+    def to_dict(self) -> dict[str, Any]:
+        return {
+            "token": self.token,
+            "title": self.title,
+            "body": self.body,
+            "badge": self.badge,
+            "data": {"path": self.path},
+        }
+
+
+class PushSender(Protocol):
+    def send_notification(self, notification: PushNotification) -> None:
+        """Deliver `notification`, or raise PushGatewayError or PushTokenExpiredError."""
+
+
+def send_push(*, user: User, title: str, body: str, path: str, badge: int) -> None:
+    """Notify the user's device, if it has a push token and the server has a PUSH_SENDER.
+
+    `path` is the app route that the notification opens. May raise PushGatewayError.
+    """
+    if not settings.PUSH_SENDER or not user.push_token:
+        return
+
+    sender: PushSender = import_string(settings.PUSH_SENDER)()
+    try:
+        sender.send_notification(
+            PushNotification(token=user.push_token, title=title, body=body, badge=badge, path=path)
+        )
+    except PushTokenExpiredError:
+        logger.info("Clearing the expired push token of user %s", user.id)
+        # Match on the token: the user may have registered a new one in the meantime.
+        User.objects.filter(push_token=user.push_token).update(push_token=None)
