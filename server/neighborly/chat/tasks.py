@@ -1,0 +1,61 @@
+from celery import shared_task
+from django.utils import translation
+
+from neighborly.accounts.models import User
+from neighborly.accounts.selectors import is_blocked_between
+from neighborly.chat.models import Message, MessageType
+from neighborly.chat.push_text import build_push_text
+from neighborly.chat.selectors import get_unread_count
+from neighborly.notifications.push import PushGatewayError, send_push
+
+PUSH_RETRY_BACKOFF_SECONDS = 5
+PUSH_MAX_RETRY_COUNT = 5
+
+
+@shared_task(
+    autoretry_for=(PushGatewayError,),
+    retry_backoff=PUSH_RETRY_BACKOFF_SECONDS,
+    max_retries=PUSH_MAX_RETRY_COUNT,
+)
+def send_message_push(message_id: str) -> None:
+    """Notify the recipient of a message that is still unread, at most once."""
+    pending_messages = Message.objects.filter(id=message_id, read_at=None, is_push_sent=False)
+    message = pending_messages.select_related("sender", "conversation__post").first()
+    if message is None:
+        return
+    recipient = message.conversation.get_other_user(message.sender_id)
+    if not _should_notify(recipient, message):
+        return
+
+    # The conditional update admits one of several concurrent runs.
+    if not pending_messages.update(is_push_sent=True):
+        return
+    try:
+        _notify_recipient(recipient, message)
+    except PushGatewayError:
+        Message.objects.filter(id=message_id).update(is_push_sent=False)
+        raise
+
+
+def _should_notify(recipient: User, message: Message) -> bool:
+    if not recipient.push_token or is_blocked_between(recipient.id, message.sender_id):
+        return False
+    match message.message_type:
+        case MessageType.TEXT:
+            return recipient.messages_enabled and message.sender.is_active
+        case MessageType.OFFERED:
+            return recipient.offers_enabled and message.sender.is_active
+        case _:
+            return recipient.status_changes_enabled
+
+
+def _notify_recipient(recipient: User, message: Message) -> None:
+    with translation.override(recipient.preferred_language):
+        push_text = build_push_text(message)
+    send_push(
+        user=recipient,
+        title=push_text.title,
+        body=push_text.body,
+        path=f"/conversations/{message.conversation_id}",
+        badge=get_unread_count(recipient.id),
+    )

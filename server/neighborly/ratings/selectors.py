@@ -1,0 +1,8 @@
+from django.db.models import QuerySet
+
+from neighborly.accounts.models import User
+from neighborly.ratings.models import Rating
+
+
+def list_received_ratings(ratee: User) -> QuerySet[Rating]:
+    return Rating.objects.filter(ratee=ratee).select_related("rater")
