@@ -23,8 +23,10 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "DeviceLanguage": "neighborly.accounts.models.DeviceLanguage",
         "Language": "neighborly.accounts.models.Language",
+        "MessageType": "neighborly.chat.models.MessageType",
         "PostCategory": "neighborly.posts.models.PostCategory",
         "PostStatus": "neighborly.posts.models.PostStatus",
+        "Presence": "neighborly.chat.presence.Presence",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",

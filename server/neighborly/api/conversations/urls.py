@@ -1,0 +1,10 @@
+from django.urls import path
+
+from neighborly.api.conversations import views
+
+urlpatterns = [
+    path("conversations", views.ConversationListView.as_view()),
+    path("conversations/unread-count", views.UnreadCountView.as_view()),
+    path("conversations/<uuid:conversation_id>", views.ConversationView.as_view()),
+    path("conversations/<uuid:conversation_id>/messages", views.MessageListView.as_view()),
+]
