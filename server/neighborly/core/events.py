@@ -1,15 +1,31 @@
 """Publishes Socket.IO events through Redis to whichever process holds a user's sockets."""
 
+import json
+import logging
 from collections.abc import Iterable, Mapping
-from functools import cache
 from typing import Any
 from uuid import UUID
 
 import socketio
 from django.conf import settings
 from django.db import transaction
+from redis import RedisError
+
+from neighborly.core.redis_client import apply_circuit_breaker, get_redis_client
 
 SESSION_REVOKED_EVENT = "session:revoked"
+
+logger = logging.getLogger(__name__)
+
+
+class RedisEmitter(socketio.PubSubManager):
+    """Raises Redis errors, which socketio.RedisManager would hide from the circuit breaker."""
+
+    def _publish(self, data: dict[str, Any]) -> None:
+        get_redis_client().publish(self.channel, json.dumps(data))
+
+
+_emitter = RedisEmitter(channel=settings.SOCKETIO_CHANNEL, write_only=True)
 
 
 def get_user_room(user_id: UUID) -> str:
@@ -26,7 +42,11 @@ def emit_event_on_commit(
         return
 
     def emit_event() -> None:
-        _create_emitter(settings.REDIS_URL).emit(event, payload, to=rooms)
+        try:
+            with apply_circuit_breaker():
+                _emitter.emit(event, payload, to=rooms)
+        except RedisError:
+            logger.error("Event %s was dropped: redis is unavailable", event)
 
     transaction.on_commit(emit_event, robust=True)
 
@@ -34,13 +54,3 @@ def emit_event_on_commit(
 def disconnect_user(user_id: UUID) -> None:
     """Make every server process close the user's sockets, once the transaction commits."""
     emit_event_on_commit(SESSION_REVOKED_EVENT, {}, user_ids=[user_id])
-
-
-@cache
-def _create_emitter(redis_url: str) -> socketio.RedisManager:
-    return socketio.RedisManager(
-        redis_url,
-        channel=settings.SOCKETIO_CHANNEL,
-        write_only=True,
-        redis_options=settings.REDIS_OPTIONS,
-    )

@@ -14,6 +14,7 @@ from limits.strategies import MovingWindowRateLimiter
 from redis import RedisError
 
 from neighborly.core.errors import RateLimitedError, ServiceUnavailableError
+from neighborly.core.redis_client import apply_circuit_breaker
 
 logger = logging.getLogger(__name__)
 
@@ -36,11 +37,22 @@ class RateLimit:
 
 def enforce_rate_limit(limit: RateLimit, key: str | UUID) -> None:
     """Count one call for `key`, or raise RateLimitedError if its window is full."""
+    _apply_rate_limit(limit, str(key), is_counted=True)
+
+
+def check_rate_limit(limit: RateLimit, key: str | UUID) -> None:
+    """Raise RateLimitedError if the window of `key` is full, without counting a call."""
+    _apply_rate_limit(limit, str(key), is_counted=False)
+
+
+def _apply_rate_limit(limit: RateLimit, key: str, *, is_counted: bool) -> None:
     limiter = _create_limiter(settings.REDIS_URL)
+    admit_call = limiter.hit if is_counted else limiter.test
     try:
-        if limiter.hit(limit.window, limit.name, str(key)):
-            return
-        reset_time = limiter.get_window_stats(limit.window, limit.name, str(key)).reset_time
+        with apply_circuit_breaker():
+            if admit_call(limit.window, limit.name, key):
+                return
+            reset_time = limiter.get_window_stats(limit.window, limit.name, key).reset_time
     except RedisError as error:
         if limit.fails_closed:
             raise ServiceUnavailableError("redis is unavailable") from error

@@ -1,11 +1,36 @@
+import time
+from collections.abc import Iterator
+from contextlib import contextmanager
 from functools import cache
 
 from django.conf import settings
-from redis import Redis
+from redis import Redis, RedisError
+
+CIRCUIT_OPEN_SECONDS = 2
+
+_circuit_close_time_by_url: dict[str, float] = {}
 
 
 def get_redis_client() -> Redis:
     return _create_redis_client(settings.REDIS_URL)
+
+
+@contextmanager
+def apply_circuit_breaker() -> Iterator[None]:
+    """After a Redis call times out, fail the following calls at once with RedisError.
+
+    One request can make dozens of calls, and each would otherwise wait for its own timeout.
+    """
+    start_time = time.monotonic()
+    if start_time < _circuit_close_time_by_url.get(settings.REDIS_URL, 0):
+        raise RedisError("call skipped after a recent timeout")
+    try:
+        yield
+    except Exception:
+        end_time = time.monotonic()
+        if end_time - start_time >= settings.REDIS_TIMEOUT_SECONDS:
+            _circuit_close_time_by_url[settings.REDIS_URL] = end_time + CIRCUIT_OPEN_SECONDS
+        raise
 
 
 @cache

@@ -13,5 +13,11 @@ def clean_text(text: str) -> str:
     return text.strip()
 
 
+def split_words(text: str) -> list[str]:
+    """Split at whitespace, dropping the direction marks that copied right-to-left text carries."""
+    characters = [character for character in text if unicodedata.category(character) != "Cf"]
+    return "".join(characters).split()
+
+
 def _is_invisible(character: str) -> bool:
     return character in BLANK_CHARACTERS or unicodedata.category(character) in INVISIBLE_CATEGORIES
