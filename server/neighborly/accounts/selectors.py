@@ -4,6 +4,7 @@ from django.db.models import Q
 
 from neighborly.accounts.models import Block, User
 from neighborly.core.errors import NotFoundError
+from neighborly.core.pagination import Cursor, Page, paginate_queryset
 
 
 def get_user(user_id: UUID) -> User:
@@ -37,3 +38,9 @@ def get_blocked_user_ids(user_id: UUID) -> set[UUID]:
         blocked_id if blocker_id == user_id else blocker_id
         for blocker_id, blocked_id in blocks.values_list("blocker_id", "blocked_id")
     }
+
+
+def list_users_blocked_by(blocker: User, *, cursor: Cursor | None) -> Page[User]:
+    """Return a page of blocked users, the most recently blocked first."""
+    page = paginate_queryset(blocker.blocks_created.select_related("blocked"), cursor=cursor)
+    return Page(results=[block.blocked for block in page.results], next_cursor=page.next_cursor)

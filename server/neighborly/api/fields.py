@@ -38,9 +38,11 @@ class CoordinateField(serializers.FloatField):
         return degrees
 
 
-class PointSerializer(serializers.Serializer):
+class CoordinatesSerializer(serializers.Serializer):
     lat = CoordinateField(max_degrees=MAX_LATITUDE)
     lng = CoordinateField(max_degrees=MAX_LONGITUDE)
 
+
+class PointSerializer(CoordinatesSerializer):
     def validate(self, attrs: dict[str, float]) -> Point:
         return Point(**attrs)

@@ -1,6 +1,11 @@
 from django.urls import include, path
 
 urlpatterns = [
+    path("", include("neighborly.api.auth.urls")),
+    path("", include("neighborly.api.me.urls")),
+    path("", include("neighborly.api.neighborhoods.urls")),
+    path("", include("neighborly.api.photos.urls")),
+    path("", include("neighborly.api.system.urls")),
     path("", include("neighborly.api.conversations.urls")),
     path("", include("neighborly.api.offers.urls")),
     path("", include("neighborly.api.ratings.urls")),

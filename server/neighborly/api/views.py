@@ -2,7 +2,6 @@ from rest_framework.views import APIView
 
 
 class PublicAPIView(APIView):
-    """A view that needs no token, and ignores a stale one."""
-
+    # With no authentication class, a stale token is ignored instead of refused.
     authentication_classes = ()
     permission_classes = ()

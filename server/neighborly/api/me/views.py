@@ -1,0 +1,74 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.parsers import MultiPartParser
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from neighborly.accounts.images import convert_to_profile_jpeg
+from neighborly.accounts.selectors import list_users_blocked_by
+from neighborly.accounts.services.blocks import block_user, unblock_user
+from neighborly.accounts.services.photos import remove_photo, replace_photo
+from neighborly.accounts.services.profile import update_profile
+from neighborly.api.me.serializers import (
+    CurrentUserSerializer,
+    PhotoUploadSerializer,
+    ProfileSerializer,
+)
+from neighborly.api.pagination import PageQuerySerializer
+from neighborly.api.requests import AuthenticatedRequest, validate_body, validate_query
+from neighborly.api.users.serializers import PublicUserPageSerializer
+
+
+class CurrentUserView(APIView):
+    @extend_schema(operation_id="getCurrentUser", responses=CurrentUserSerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        return Response(CurrentUserSerializer(request.user).data)
+
+    @extend_schema(
+        operation_id="updateCurrentUser", request=ProfileSerializer, responses=CurrentUserSerializer
+    )
+    def patch(self, request: AuthenticatedRequest) -> Response:
+        user = update_profile(user=request.user, **validate_body(ProfileSerializer, request))
+        return Response(CurrentUserSerializer(user).data)
+
+
+class ProfilePhotoView(APIView):
+    parser_classes = (MultiPartParser,)
+
+    @extend_schema(
+        operation_id="uploadPhoto", request=PhotoUploadSerializer, responses=CurrentUserSerializer
+    )
+    def put(self, request: AuthenticatedRequest) -> Response:
+        upload = validate_body(PhotoUploadSerializer, request)["photo"]
+        user = replace_photo(user=request.user, jpeg_bytes=convert_to_profile_jpeg(upload))
+        return Response(CurrentUserSerializer(user).data)
+
+    @extend_schema(operation_id="deletePhoto", responses={200: CurrentUserSerializer})
+    def delete(self, request: AuthenticatedRequest) -> Response:
+        return Response(CurrentUserSerializer(remove_photo(user=request.user)).data)
+
+
+class BlockListView(APIView):
+    @extend_schema(
+        operation_id="listBlockedUsers",
+        parameters=[PageQuerySerializer],
+        responses=PublicUserPageSerializer,
+    )
+    def get(self, request: AuthenticatedRequest) -> Response:
+        cursor = validate_query(PageQuerySerializer, request).get("cursor")
+        page = list_users_blocked_by(request.user, cursor=cursor)
+        return Response(PublicUserPageSerializer(page).data)
+
+
+class BlockView(APIView):
+    @extend_schema(operation_id="blockUser", request=None, responses={204: None})
+    def put(self, request: AuthenticatedRequest, user_id: UUID) -> Response:
+        block_user(blocker=request.user, blocked_id=user_id)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+    @extend_schema(operation_id="unblockUser", responses={204: None})
+    def delete(self, request: AuthenticatedRequest, user_id: UUID) -> Response:
+        unblock_user(blocker=request.user, blocked_id=user_id)
+        return Response(status=HTTPStatus.NO_CONTENT)
