@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 from django.utils import translation
 from rest_framework.test import APIClient
@@ -70,3 +72,10 @@ def event_subscriber():
 def redis_outage(settings):
     """Point rate limits, events and the health check at a closed port."""
     settings.REDIS_URL = f"redis://127.0.0.1:{find_free_port()}/0"
+
+
+@pytest.fixture
+def unresponsive_port():
+    """A local port that accepts connections and never answers."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        yield listener.getsockname()[1]

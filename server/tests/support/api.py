@@ -22,3 +22,14 @@ def get_field_errors(response):
 def get_result_ids(response):
     assert response.status_code == 200, response.content
     return [UUID(row["id"]) for row in response.json()["results"]]
+
+
+def read_all_pages(client, path, **query):
+    """Follow `nextCursor` to the end, and return each page's ids."""
+    pages = []
+    cursor = ""
+    while cursor is not None:
+        response = client.get(path, {**query, "cursor": cursor})
+        pages.append(get_result_ids(response))
+        cursor = response.json()["nextCursor"]
+    return pages
