@@ -5,6 +5,7 @@ urlpatterns = [
     path("", include("neighborly.api.me.urls")),
     path("", include("neighborly.api.neighborhoods.urls")),
     path("", include("neighborly.api.photos.urls")),
+    path("", include("neighborly.api.posts.urls")),
     path("", include("neighborly.api.system.urls")),
     path("", include("neighborly.api.conversations.urls")),
     path("", include("neighborly.api.offers.urls")),

@@ -19,6 +19,7 @@ from neighborly.api.me.serializers import (
 from neighborly.api.pagination import PageQuerySerializer
 from neighborly.api.requests import AuthenticatedRequest, validate_body, validate_query
 from neighborly.api.users.serializers import PublicUserPageSerializer
+from neighborly.workflows.accounts import delete_account
 
 
 class CurrentUserView(APIView):
@@ -32,6 +33,11 @@ class CurrentUserView(APIView):
     def patch(self, request: AuthenticatedRequest) -> Response:
         user = update_profile(user=request.user, **validate_body(ProfileSerializer, request))
         return Response(CurrentUserSerializer(user).data)
+
+    @extend_schema(operation_id="deleteAccount", responses={204: None})
+    def delete(self, request: AuthenticatedRequest) -> Response:
+        delete_account(user=request.user)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 class ProfilePhotoView(APIView):
