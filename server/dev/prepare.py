@@ -38,8 +38,8 @@ def load_demo_data_once(center: str | None) -> None:
 def prepare_server(arguments: argparse.Namespace) -> None:
     check_database_url()
     django.setup()
-    prepare_database(should_reset=arguments.reset)
     prepare_redis(should_reset=arguments.reset)
+    prepare_database(should_reset=arguments.reset)
 
     call_command("compilemessages", ignore=[".*"], verbosity=0)
     call_command("migrate", verbosity=0)

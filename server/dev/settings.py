@@ -1,6 +1,7 @@
 """Development settings: the production settings with local defaults and recording senders."""
 
 import phonenumbers
+from corsheaders.defaults import default_headers
 
 import dev.environment  # noqa: F401
 
@@ -19,6 +20,8 @@ ROOT_URLCONF = "dev.urls"
 # A phone connects by this computer's LAN address, and the browser preview from another port.
 ALLOWED_HOSTS = ["*"]
 CORS_ALLOW_ALL_ORIGINS = True
+# With X-Forwarded-For, each browser of the end-to-end tests gets its own per-address limits.
+CORS_ALLOW_HEADERS = [*default_headers, "x-forwarded-for"]
 SOCKETIO_ALLOWED_ORIGINS = "*"
 
 SMS_SENDER = "dev.sms.ConsoleSmsSender"

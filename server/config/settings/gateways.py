@@ -2,7 +2,7 @@
 
 from urllib.parse import urlsplit
 
-from config.environment import env
+from config.environment import env, get_required_variable
 from config.settings.security import PUBLIC_URL
 
 
@@ -13,7 +13,7 @@ def _read_list(name: str) -> list[str]:
 
 
 SMS_SENDER = "neighborly.accounts.sms.GatewaySmsSender"
-SMS_GATEWAY_URL: str = env.str("SMS_GATEWAY_URL")
+SMS_GATEWAY_URL: str = get_required_variable("SMS_GATEWAY_URL")
 SMS_ALLOWED_REGIONS = [region.upper() for region in _read_list("SMS_ALLOWED_REGIONS")] or ["IL"]
 SMS_DAILY_LIMIT: int = env.int("SMS_DAILY_LIMIT", default=2000)
 

@@ -5,7 +5,10 @@ LOGGING = {
     "disable_existing_loggers": False,
     "filters": {"request_id": {"()": "neighborly.core.request_logging.RequestIdFilter"}},
     "formatters": {
-        "default": {"format": "%(asctime)s %(levelname)s [%(request_id)s] %(name)s: %(message)s"},
+        "default": {
+            "class": "neighborly.core.request_logging.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s [%(request_id)s] %(name)s: %(message)s",
+        },
     },
     "handlers": {
         "console": {
@@ -19,8 +22,9 @@ LOGGING = {
         # Its warnings hold the client address and whatever was typed as the username.
         "axes": {"level": "ERROR"},
         "django": {"handlers": [], "level": "INFO"},
-        # RequestLoggingMiddleware already logs each 4xx response.
-        "django.request": {"level": "ERROR"},
+        # It logs paths, which can hold a mail token. RequestLoggingMiddleware logs each response
+        # and convert_exception each unhandled exception.
+        "django.request": {"level": "CRITICAL"},
         # At INFO, httpx logs the SMS gateway URL: credentials, phone number and code.
         "httpx": {"level": "WARNING"},
         # At INFO, uvicorn logs client addresses and query strings, which hold coordinates.

@@ -5,11 +5,11 @@ from urllib.parse import urlsplit
 
 from django.core.exceptions import ImproperlyConfigured
 
-from config.environment import env
+from config.environment import env, get_required_variable
 
-SECRET_KEY = env.str("SECRET_KEY")
+SECRET_KEY = get_required_variable("SECRET_KEY")
 
-PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+PUBLIC_URL: str = get_required_variable("PUBLIC_URL").rstrip("/")
 _public_url = urlsplit(PUBLIC_URL)
 if _public_url.scheme not in ("http", "https") or not _public_url.hostname or _public_url.path:
     raise ImproperlyConfigured(

@@ -2,13 +2,13 @@
 
 from urllib.parse import urlsplit
 
-from config.environment import BASE_DIR, env
+from config.environment import BASE_DIR, env, get_required_variable
 
 DATABASE_CONNECT_TIMEOUT_SECONDS = 2
 DATABASE_CONNECTION_MAX_AGE_SECONDS = 600
 DATABASE_TIMEOUT_SECONDS = env.int("DATABASE_TIMEOUT_SECONDS", default=5)
 
-_database = env.db_url("DATABASE_URL")
+_database = env.db_url_config(get_required_variable("DATABASE_URL"))
 DATABASES = {
     "default": {
         **_database,
@@ -28,7 +28,7 @@ DATABASES = {
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
-REDIS_URL: str = env.str("REDIS_URL")
+REDIS_URL: str = get_required_variable("REDIS_URL")
 REDIS_TIMEOUT_SECONDS = 1
 REDIS_OPTIONS = {
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,

@@ -1,6 +1,7 @@
 """A request id on every log record, and one access log line per request."""
 
 import logging
+import re
 import time
 import uuid
 from collections.abc import Callable
@@ -9,6 +10,7 @@ from contextvars import ContextVar
 from django.http import HttpRequest, HttpResponse
 
 REQUEST_ID_HEADER = "X-Request-ID"
+PHONE_OR_EMAIL_PATTERN = re.compile(r"\+\d{8,15}|[\w.+-]{1,64}@[\w-]+\.[\w.-]+")
 
 logger = logging.getLogger("neighborly.access")
 _request_id: ContextVar[str] = ContextVar("request_id", default="-")
@@ -18,6 +20,13 @@ class RequestIdFilter(logging.Filter):
     def filter(self, record: logging.LogRecord) -> bool:
         record.request_id = _request_id.get()
         return True
+
+
+class RedactingFormatter(logging.Formatter):
+    """Database and SMTP exceptions quote the phone number or email address that they refused."""
+
+    def format(self, record: logging.LogRecord) -> str:
+        return PHONE_OR_EMAIL_PATTERN.sub("[redacted]", super().format(record))
 
 
 class RequestLoggingMiddleware:

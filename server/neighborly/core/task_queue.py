@@ -11,7 +11,7 @@ from neighborly.core.redis_client import apply_circuit_breaker
 logger = logging.getLogger(__name__)
 
 
-def enqueue_on_commit(task: Task, *, countdown_seconds: int | None = None, **kwargs: Any) -> None:
+def enqueue_on_commit(task: Task, *, countdown_seconds: int = 0, **kwargs: Any) -> None:
     """Enqueue `task(**kwargs)` after the commit. The task is dropped if Redis is down."""
 
     def enqueue_task() -> None:
