@@ -1,7 +1,7 @@
 import socket
 
 import pytest
-from django.utils import translation
+from django.utils import timezone, translation
 from rest_framework.test import APIClient
 
 from neighborly.core.redis_client import get_redis_client
@@ -79,3 +79,10 @@ def unresponsive_port():
     """A local port that accepts connections and never answers."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         yield listener.getsockname()[1]
+
+
+@pytest.fixture
+def clock(time_machine):
+    """A stopped clock. `clock.shift(seconds)` advances it."""
+    time_machine.move_to(timezone.now().replace(microsecond=0), tick=False)
+    return time_machine

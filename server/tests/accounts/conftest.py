@@ -1,7 +1,6 @@
 from itertools import count
 
 import pytest
-from django.utils import timezone
 
 
 @pytest.fixture(autouse=True)
@@ -11,10 +10,3 @@ def sequential_codes(monkeypatch):
     monkeypatch.setattr(
         "neighborly.accounts.services.code_requests.generate_code", lambda: next(codes)
     )
-
-
-@pytest.fixture
-def clock(time_machine):
-    """A stopped clock. `clock.shift(seconds)` advances it."""
-    time_machine.move_to(timezone.now().replace(microsecond=0), tick=False)
-    return time_machine
