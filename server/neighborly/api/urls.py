@@ -10,5 +10,6 @@ urlpatterns = [
     path("", include("neighborly.api.conversations.urls")),
     path("", include("neighborly.api.offers.urls")),
     path("", include("neighborly.api.ratings.urls")),
+    path("", include("neighborly.api.status_changes.urls")),
     path("", include("neighborly.api.users.urls")),
 ]
