@@ -6,17 +6,10 @@ from neighborly.accounts.selectors import is_blocked_between
 from neighborly.chat.models import Message, MessageType
 from neighborly.chat.push_text import build_push_text
 from neighborly.chat.selectors import get_unread_count
-from neighborly.notifications.push import PushGatewayError, send_push
-
-PUSH_RETRY_BACKOFF_SECONDS = 5
-PUSH_MAX_RETRY_COUNT = 5
+from neighborly.notifications.push import PUSH_TASK_OPTIONS, PushGatewayError, send_push
 
 
-@shared_task(
-    autoretry_for=(PushGatewayError,),
-    retry_backoff=PUSH_RETRY_BACKOFF_SECONDS,
-    max_retries=PUSH_MAX_RETRY_COUNT,
-)
+@shared_task(**PUSH_TASK_OPTIONS)
 def send_message_push(message_id: str) -> None:
     """Notify the recipient of a message that is still unread, at most once."""
     pending_messages = Message.objects.filter(id=message_id, read_at=None, is_push_sent=False)

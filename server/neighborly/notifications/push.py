@@ -1,11 +1,14 @@
 import logging
 from dataclasses import dataclass
-from typing import Any, Protocol
+from typing import Any, Protocol, TypedDict
 
 from django.conf import settings
 from django.utils.module_loading import import_string
 
 from neighborly.accounts.models import User
+
+RETRY_BACKOFF_SECONDS = 5
+MAX_RETRY_COUNT = 5
 
 logger = logging.getLogger(__name__)
 
@@ -16,6 +19,20 @@ class PushGatewayError(Exception):
 
 class PushTokenExpiredError(Exception):
     """The device no longer receives notifications at this token."""
+
+
+class RetryOptions(TypedDict):
+    autoretry_for: tuple[type[Exception], ...]
+    retry_backoff: int
+    max_retries: int
+
+
+# The options of a Celery task that calls `send_push`.
+PUSH_TASK_OPTIONS = RetryOptions(
+    autoretry_for=(PushGatewayError,),
+    retry_backoff=RETRY_BACKOFF_SECONDS,
+    max_retries=MAX_RETRY_COUNT,
+)
 
 
 @dataclass(frozen=True)
