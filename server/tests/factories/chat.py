@@ -3,6 +3,7 @@
 from uuid import uuid4
 
 from neighborly.chat.services.messages import send_message
+from neighborly.chat.services.receipts import mark_delivered, mark_read
 from neighborly.workflows.offers import offer_help
 from tests.factories.accounts import UserFactory
 from tests.factories.posts import PostFactory
@@ -21,4 +22,16 @@ def send_text(conversation, sender, text="On my way", client_id=None):
         sender_id=sender.id,
         client_id=client_id or uuid4(),
         text=text,
+    )
+
+
+def read_up_to(message, reader):
+    mark_read(
+        conversation_id=message.conversation_id, user_id=reader.id, up_to_message_id=message.id
+    )
+
+
+def deliver_up_to(message, recipient):
+    mark_delivered(
+        conversation_id=message.conversation_id, user_id=recipient.id, up_to_message_id=message.id
     )

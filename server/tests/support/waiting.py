@@ -1,0 +1,15 @@
+import time
+
+# Generous, because a passing test never waits this long.
+WAIT_TIMEOUT_SECONDS = 60
+POLL_INTERVAL_SECONDS = 0.02
+
+
+def wait_until(predicate):
+    """Call `predicate` until its result is truthy, and return that result."""
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    while not (result := predicate()):
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"predicate was still false after {WAIT_TIMEOUT_SECONDS} s")
+        time.sleep(POLL_INTERVAL_SECONDS)
+    return result
