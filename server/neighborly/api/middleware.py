@@ -4,7 +4,7 @@ from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 
 from neighborly.api.errors import build_error_response
-from neighborly.core.errors import PayloadTooLargeError
+from neighborly.core.errors import PayloadTooLargeError, ValidationFailedError
 
 
 class BodySizeLimitMiddleware:
@@ -22,6 +22,10 @@ class BodySizeLimitMiddleware:
             max_bytes += settings.MAX_UPLOAD_BYTES
 
         content_length = str(request.META.get("CONTENT_LENGTH", ""))
+        if not content_length and "HTTP_TRANSFER_ENCODING" in request.META:
+            # Django reads a chunked body as empty, so a PATCH would succeed and change nothing.
+            message = "a request with a body must have a Content-Length header"
+            return build_error_response(ValidationFailedError(message))
         if content_length.isdecimal() and int(content_length) > max_bytes:
             message = f"Content-Length must be at most {max_bytes}, got {content_length}"
             return build_error_response(PayloadTooLargeError(message))

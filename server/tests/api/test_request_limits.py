@@ -39,6 +39,12 @@ def test_oversized_body_is_refused_without_being_read(api_client, content_type):
     assert body_stream.tell() == 0
 
 
+def test_chunked_body_is_refused_instead_of_ignored(api_client):
+    response = api_client.generic("PATCH", "/me", headers={"Transfer-Encoding": "chunked"})
+
+    assert get_error(response) == (400, "validation_failed")
+
+
 def test_writes_over_the_limit_are_refused(throttled_client):
     assert get_error(throttled_client.patch("/me", {})) == (429, "rate_limited")
 
