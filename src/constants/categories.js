@@ -1,0 +1,10 @@
+export const CATEGORY_STYLES = {
+  handyman: { icon: 'hammer', tone: 'orange' },
+  tech: { icon: 'laptop', tone: 'violet' },
+  shopping: { icon: 'basket', tone: 'success' },
+  moving: { icon: 'cube', tone: 'teal' },
+  advice: { icon: 'bulb', tone: 'pink' },
+  other: { icon: 'sparkles', tone: 'neutral' },
+};
+
+export const CATEGORIES = Object.keys(CATEGORY_STYLES);
