@@ -1,0 +1,26 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { LanguageProvider } from './LanguageProvider';
+import { QueryProvider } from './QueryProvider';
+import { ServicesProvider } from './ServicesProvider';
+import { SessionProvider } from './SessionProvider';
+import { ToastProvider } from './ToastProvider';
+
+export function AppProviders({ services, children }) {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ServicesProvider services={services}>
+          <LanguageProvider>
+            <QueryProvider>
+              <SessionProvider>
+                <ToastProvider>{children}</ToastProvider>
+              </SessionProvider>
+            </QueryProvider>
+          </LanguageProvider>
+        </ServicesProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
