@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+
+import { useCurrentUserSync } from '../../hooks/account/useCurrentUserSync';
+import { useLocaleSync } from '../../hooks/account/useLocaleSync';
+import { usePendingPath } from '../../hooks/usePendingPath';
+
+// Keeps the tabs under a screen that a link opens, so that Back leads to the Feed.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout() {
+  useCurrentUserSync();
+  useLocaleSync();
+  usePendingPath();
+
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

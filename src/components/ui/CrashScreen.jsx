@@ -1,0 +1,29 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCrashRecovery } from '../../hooks/useCrashRecovery';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+
+/** The router's error boundary. */
+export function CrashScreen({ retry }) {
+  const { t } = useTranslation();
+  const recoverFromCrash = useCrashRecovery(retry);
+
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <Screen>
+      <EmptyState
+        icon="construct"
+        tone="warning"
+        title={t('states.crashTitle')}
+        message={t('states.crashMessage')}
+      >
+        <Button label={t('actions.goToFeed')} onPress={recoverFromCrash} />
+      </EmptyState>
+    </Screen>
+  );
+}

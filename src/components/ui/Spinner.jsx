@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { useThemeColors } from '../../hooks/useThemeColors';
+
+export function Spinner({ color = 'accent' }) {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+
+  return <ActivityIndicator aria-label={t('states.loading')} color={colors[color]} />;
+}
