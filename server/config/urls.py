@@ -1,7 +1,11 @@
 from django.urls import include, path
 
+from neighborly.moderation.admin.site import operator_site
+
 urlpatterns = [
     path("", include("neighborly.api.urls")),
+    path("", include("neighborly.web.urls")),
+    path("admin/", operator_site.urls),
 ]
 
 handler400 = "neighborly.api.errors.handle_bad_request"

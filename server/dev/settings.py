@@ -29,7 +29,9 @@ SMS_ALLOWED_REGIONS = [*production.SMS_ALLOWED_REGIONS, *sorted(phonenumbers.SUP
 
 PUSH_SENDER = "dev.push.RecordingPushSender"
 
-EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+EMAIL_BACKEND = "dev.mail.RecordingEmailBackend"
 IS_EMAIL_AVAILABLE = True
+CONTACT_EMAIL = production.CONTACT_EMAIL or "hello@example.org"
+MODERATOR_EMAILS = production.MODERATOR_EMAILS or ["moderator@example.org"]
 
 WHITENOISE_AUTOREFRESH = True

@@ -14,6 +14,8 @@ REST_FRAMEWORK = {**production.REST_FRAMEWORK, "TEST_REQUEST_DEFAULT_FORMAT": "j
 SMS_SENDER = "dev.sms.ConsoleSmsSender"
 SMS_ALLOWED_REGIONS = ["IL"]
 PUSH_SENDER = "dev.push.RecordingPushSender"
+EMAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
+IS_EMAIL_AVAILABLE = True
 
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 # Otherwise every test client scans the static files when it loads the middleware.

@@ -27,6 +27,8 @@ SPECTACULAR_SETTINGS = {
         "PostCategory": "neighborly.posts.models.PostCategory",
         "PostStatus": "neighborly.posts.models.PostStatus",
         "Presence": "neighborly.chat.presence.Presence",
+        "RadiusKm": "neighborly.posts.feed.RADIUS_CHOICES_KM",
+        "ReportTargetType": "neighborly.moderation.models.ReportTargetType",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",

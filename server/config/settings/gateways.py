@@ -1,4 +1,4 @@
-"""SMS, push, mail and the app link files."""
+"""SMS, push, mail, the app link files and the web pages."""
 
 from urllib.parse import urlsplit
 
@@ -33,3 +33,6 @@ if IS_EMAIL_AVAILABLE:
 IOS_APP_ID: str = env.str("IOS_APP_ID", default="")
 ANDROID_PACKAGE: str = env.str("ANDROID_PACKAGE", default="")
 ANDROID_CERT_FINGERPRINTS = _read_list("ANDROID_CERT_FINGERPRINTS")
+
+APP_DOWNLOAD_URL: str = env.str("APP_DOWNLOAD_URL", default="")
+LOCALITY_DATA_CREDIT: str = env.str("LOCALITY_DATA_CREDIT", default="")

@@ -45,4 +45,5 @@ AUTH_PASSWORD_VALIDATORS = [
 AXES_CLIENT_IP_CALLABLE = "neighborly.core.client_address.get_client_address"
 AXES_COOLOFF_TIME = timedelta(minutes=15)
 AXES_FAILURE_LIMIT = 5
+AXES_LOCKOUT_TEMPLATE = "moderation/lockout.html"
 AXES_RESET_ON_SUCCESS = True

@@ -19,4 +19,20 @@ CELERY_BEAT_SCHEDULE = {
         "task": "neighborly.accounts.tasks.delete_expired_codes",
         "schedule": timedelta(minutes=10),
     },
+    "enqueue-deferred-alerts": {
+        "task": "neighborly.alerts.tasks.enqueue_deferred_alerts",
+        "schedule": timedelta(minutes=5),
+    },
+    "enqueue-unread-reminders": {
+        "task": "neighborly.alerts.tasks.enqueue_unread_reminders",
+        "schedule": timedelta(minutes=1),
+    },
+    "delete-expired-alerts": {
+        "task": "neighborly.alerts.tasks.delete_expired_alerts",
+        "schedule": timedelta(hours=1),
+    },
+    "delete-expired-sent-mails": {
+        "task": "neighborly.notifications.tasks.delete_expired_sent_mails",
+        "schedule": timedelta(hours=1),
+    },
 }

@@ -12,4 +12,8 @@ urlpatterns = [
     path("", include("neighborly.api.ratings.urls")),
     path("", include("neighborly.api.status_changes.urls")),
     path("", include("neighborly.api.users.urls")),
+    path("", include("neighborly.api.alerts.urls")),
+    path("", include("neighborly.api.email.urls")),
+    path("", include("neighborly.api.public.urls")),
+    path("", include("neighborly.api.reports.urls")),
 ]

@@ -33,8 +33,8 @@ from neighborly.core.errors import ValidationFailedError
 from neighborly.core.pagination import paginate_queryset
 from neighborly.posts.feed import FeedFilter, get_feed_page, list_pins
 from neighborly.posts.selectors import list_own_posts
-from neighborly.posts.services import create_post
 from neighborly.workflows.posts import edit_post, remove_post
+from neighborly.workflows.publishing import publish_post
 from neighborly.workflows.selectors import annotate_viewer_state
 
 
@@ -60,7 +60,7 @@ class PostListView(APIView):
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         body = validate_body(PostCreationSerializer, request)
-        post, is_created = create_post(author=request.user, **body)
+        post, is_created = publish_post(author=request.user, **body)
         status = HTTPStatus.CREATED if is_created else HTTPStatus.OK
         return build_post_detail_response(request, post.id, status=status)
 

@@ -1,0 +1,60 @@
+"""Renders and sends mail. These functions wait for the SMTP server, so only tasks call them."""
+
+from typing import Any
+
+from django.conf import settings
+from django.core.mail import EmailMessage, EmailMultiAlternatives
+from django.db import transaction
+from django.template.loader import render_to_string
+
+from neighborly.notifications.mail_tokens import build_unsubscribe_url
+from neighborly.notifications.models import EmailAddress, SentMail
+
+
+class MailDeliveryError(Exception):
+    """The SMTP server was unreachable or refused the mail."""
+
+
+MAIL_RETRY_BACKOFF_SECONDS = 30
+MAIL_TASK_OPTIONS: dict[str, Any] = {
+    "autoretry_for": (MailDeliveryError,),
+    "retry_backoff": MAIL_RETRY_BACKOFF_SECONDS,
+    "max_retries": 6,
+}
+
+
+def build_user_mail(
+    address: EmailAddress, *, subject: str, template_name: str, context: dict[str, Any]
+) -> EmailMultiAlternatives:
+    """Render `template_name`.txt and .html in the active language, with an unsubscribe link."""
+    unsubscribe_url = build_unsubscribe_url(address)
+    context = {**context, "subject": subject, "unsubscribe_url": unsubscribe_url}
+    mail = EmailMultiAlternatives(
+        subject=subject,
+        body=render_to_string(f"{template_name}.txt", context),
+        to=[address.email],
+        headers={
+            "Auto-Submitted": "auto-generated",
+            # RFC 8058: the mail client's own button unsubscribes with one POST.
+            "List-Unsubscribe": f"<{unsubscribe_url}>",
+            "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+        },
+    )
+    mail.attach_alternative(render_to_string(f"{template_name}.html", context), "text/html")
+    return mail
+
+
+@transaction.atomic
+def send_mail_once(mail: EmailMessage, *, idempotency_key: str) -> None:
+    """Send `mail` unless `idempotency_key` was used. A failure leaves the key unused."""
+    if not settings.IS_EMAIL_AVAILABLE:
+        return
+    _, is_created = SentMail.objects.get_or_create(idempotency_key=idempotency_key)
+    if not is_created:
+        return
+
+    try:
+        mail.send()
+    except OSError as error:
+        # smtplib's messages quote the recipient, which must stay out of the logs.
+        raise MailDeliveryError(f"mail {idempotency_key} failed: {type(error).__name__}") from None

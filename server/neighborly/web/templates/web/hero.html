@@ -1,0 +1,3 @@
+<div class="hero tone-{{ tone }}">
+  <span class="hero-tile">{% include "web/icon.html" %}</span>
+</div>
