@@ -23,16 +23,12 @@ def parse_arguments() -> argparse.Namespace:
         "--reset", action="store_true", help="drop the database and flush the Redis index first"
     )
     parser.add_argument("--no-demo-data", action="store_true", help="create no demo users or posts")
-    parser.add_argument("--demo-center", metavar="LAT,LNG", help="center point of the demo data")
+    parser.add_argument(
+        "--demo-center",
+        metavar="LAT,LNG",
+        help="create or move the demo data here, for example --demo-center=-33.87,151.21",
+    )
     return parser.parse_args()
-
-
-def load_demo_data_once(center: str | None) -> None:
-    if not apps.get_model("accounts.User").objects.exists():
-        center_arguments = [f"--center={center}"] if center else []
-        call_command("seed_demo_data", *center_arguments)
-    elif center:
-        print("The database already has users. Add --reset to seed it again at --demo-center.")
 
 
 def prepare_server(arguments: argparse.Namespace) -> None:
@@ -46,7 +42,7 @@ def prepare_server(arguments: argparse.Namespace) -> None:
     if not apps.get_model("geo.Locality").objects.exists():
         call_command("load_geonames_towns")
     if not arguments.no_demo_data:
-        load_demo_data_once(arguments.demo_center)
+        call_command("seed_demo_data", center=arguments.demo_center)
 
 
 if __name__ == "__main__":

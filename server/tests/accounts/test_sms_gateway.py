@@ -1,22 +1,11 @@
 import logging
-from http.server import BaseHTTPRequestHandler, HTTPServer
-from threading import Thread
-from urllib.parse import parse_qsl, urlsplit
 
 import pytest
 
 from tests.support.api import get_error
+from tests.support.gateway import run_gateway
 from tests.support.network import find_free_port
 from tests.support.sign_in import PHONE_E164, request_code
-
-SHUTDOWN_POLL_SECONDS = 0.01
-
-
-class GatewayHandler(BaseHTTPRequestHandler):
-    def do_GET(self):
-        self.server.queries.append(dict(parse_qsl(urlsplit(self.path).query)))
-        self.send_response_only(self.server.status_code)
-        self.end_headers()
 
 
 def configure_gateway(settings, port):
@@ -26,13 +15,9 @@ def configure_gateway(settings, port):
 
 @pytest.fixture
 def gateway(settings):
-    with HTTPServer(("127.0.0.1", 0), GatewayHandler) as server:
-        server.queries = []
-        server.status_code = 202
+    with run_gateway() as server:
         configure_gateway(settings, server.server_port)
-        Thread(target=server.serve_forever, args=[SHUTDOWN_POLL_SECONDS]).start()
         yield server
-        server.shutdown()
 
 
 def test_gateway_receives_the_credentials_and_the_hebrew_text(gateway):
