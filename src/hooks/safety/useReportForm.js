@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createReport } from '../../api/reports';
+import { TEXT_LIMITS } from '../../constants/limits';
+import { useToast } from '../../providers/ToastProvider';
+import { normalizeText } from '../../utils/text';
+import { getLengthError } from '../../utils/validation';
+
+export function useReportForm({ targetType, targetId, onSent }) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const [reason, setReason] = useState(null);
+  const [details, setDetails] = useState('');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const mutation = useMutation({
+    mutationFn: createReport,
+    onSuccess: () => showToast(t('report.sent')),
+  });
+
+  const reasonError = wasSubmitted && !reason ? t('report.reasonRequired') : null;
+  const detailsError = getLengthError(details, TEXT_LIMITS.reportDetails);
+
+  function submitReport() {
+    setWasSubmitted(true);
+    if (reason && !detailsError) {
+      const report = { targetType, targetId, reason, details: normalizeText(details) };
+      mutation.mutate(report, { onSuccess: () => onSent() });
+    }
+  }
+
+  return {
+    reason,
+    setReason,
+    reasonError,
+    details,
+    setDetails,
+    detailsError,
+    mutation,
+    submitReport,
+  };
+}
