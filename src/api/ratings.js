@@ -1,0 +1,11 @@
+import { apiClient } from './client';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/**
+ * @param {Schemas['RatingCreation']} rating
+ * @returns {Promise<Schemas['Rating']>}
+ */
+export function createRating(postId, rating) {
+  return apiClient.post(`/posts/${postId}/ratings`, rating);
+}
