@@ -27,7 +27,6 @@ SPECTACULAR_SETTINGS = {
         "PostCategory": "neighborly.posts.models.PostCategory",
         "PostStatus": "neighborly.posts.models.PostStatus",
         "Presence": "neighborly.chat.presence.Presence",
-        "RadiusKm": "neighborly.posts.feed.RADIUS_CHOICES_KM",
         "ReportTargetType": "neighborly.moderation.models.ReportTargetType",
     },
     "POSTPROCESSING_HOOKS": [

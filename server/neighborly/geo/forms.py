@@ -10,7 +10,7 @@ NAME_FIELD_BY_TOWN_FIELD = {"town_en": "name_en", "town_he": "name_he"}
 class DegreesField(forms.FloatField):
     """Accepts a decimal comma. Degrees stay below 1,000, so it is never a thousands separator."""
 
-    def to_python(self, value: Any) -> float | None:
+    def to_python(self, value: Any) -> Any:
         if isinstance(value, str):
             value = value.replace(",", ".").replace("\N{MINUS SIGN}", "-")
         return super().to_python(value)

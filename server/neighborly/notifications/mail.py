@@ -9,18 +9,22 @@ from django.template.loader import render_to_string
 
 from neighborly.notifications.mail_tokens import build_unsubscribe_url
 from neighborly.notifications.models import EmailAddress, SentMail
+from neighborly.notifications.push import RetryOptions
+
+RETRY_BACKOFF_SECONDS = 30
+MAX_RETRY_COUNT = 6
 
 
 class MailDeliveryError(Exception):
     """The SMTP server was unreachable or refused the mail."""
 
 
-MAIL_RETRY_BACKOFF_SECONDS = 30
-MAIL_TASK_OPTIONS: dict[str, Any] = {
-    "autoretry_for": (MailDeliveryError,),
-    "retry_backoff": MAIL_RETRY_BACKOFF_SECONDS,
-    "max_retries": 6,
-}
+# The options of a Celery task that calls `send_mail_once`.
+MAIL_TASK_OPTIONS = RetryOptions(
+    autoretry_for=(MailDeliveryError,),
+    retry_backoff=RETRY_BACKOFF_SECONDS,
+    max_retries=MAX_RETRY_COUNT,
+)
 
 
 def build_user_mail(

@@ -16,7 +16,7 @@ class RatingAdmin(ReviewAdmin):
     search_fields = ["comment", "rater__display_name", "ratee__display_name"]
     search_help_text = "Words of the comment, or a name. Only ratings with a comment are listed."
     ordering = ["-created_at"]
-    fields = list_display
+    fields = ["format_comment", "stars", "rater", "ratee", "post", "created_at", "format_status"]
     actions = ["hide_comments", "show_comments"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Rating]:

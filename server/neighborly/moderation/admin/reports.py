@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.contrib import admin
 from django.db.models import Case, Count, OuterRef, QuerySet, Subquery, When
 from django.http import HttpRequest, HttpResponse
@@ -35,12 +37,11 @@ class ReportAdmin(ReviewAdmin):
     ]
     list_filter = ["status", "target_type"]
     list_select_related = ["reported_user"]
-    ordering = [Case(When(status=ReportStatus.OPEN, then=0), default=1).asc(), "-created_at"]
     fields = [
         "format_snapshot",
         "reason",
         "format_details",
-        "format_post_link",
+        "format_target",
         "reported_user",
         "format_report_count",
         "reporter",
@@ -56,12 +57,10 @@ class ReportAdmin(ReviewAdmin):
             .annotate(report_count=Count("id"))
             .values("report_count")
         )
-        return super().get_queryset(request).annotate(report_count=Subquery(report_counts))
+        return Report.objects.annotate(report_count=Subquery(report_counts))
 
-    def get_fields(self, request: HttpRequest, obj: Report | None = None) -> list[str]:
-        if obj and obj.target_type == ReportTargetType.POST:
-            return self.fields
-        return [name for name in self.fields if name != "format_post_link"]
+    def get_ordering(self, request: HttpRequest) -> list[Any]:
+        return [Case(When(status=ReportStatus.OPEN, then=0), default=1).asc(), "-created_at"]
 
     def list_button_actions(self, obj: Report) -> list[str]:
         if obj.status != ReportStatus.OPEN:
@@ -105,8 +104,12 @@ class ReportAdmin(ReviewAdmin):
     def format_details(self, report: Report) -> str:
         return format_user_text(report.details)
 
-    @admin.display(description="The post now")
-    def format_post_link(self, report: Report) -> str:
+    @admin.display(description="Found in")
+    def format_target(self, report: Report) -> str:
+        if report.target_type == ReportTargetType.MESSAGE:
+            return "A chat with the reporter"
+        if report.target_type == ReportTargetType.USER:
+            return "The user’s profile"
         return format_object_link(Post.objects.get(id=report.target_id))
 
     @admin.display(description="Reports against user", ordering="report_count")
