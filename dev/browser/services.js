@@ -5,6 +5,7 @@ import { createFakePushService } from '../fakes/pushService';
 import { getDevApiUrl } from '../panel/devServer';
 import { DatePicker } from './DatePicker';
 import { applyLayoutDirection } from './layoutDirection';
+import { MapView } from './map/MapView';
 import { pickSquarePhoto } from './photoPicker';
 
 // End-to-end tests set `fakeDeviceOptions` before the page loads and read `fakeDevice` after.
@@ -46,6 +47,7 @@ export const browserServices = {
   createSocket: io,
   DatePicker,
   locationService: createFakeLocationService({ point: getDemoCenter(), ...options.location }),
+  MapView,
   openAppSettings: async () => window.alert("A phone opens the app's system settings."),
   openWebPage: async (url) => window.open(url),
   pickSquarePhoto: options.isPhotoAccessDenied

@@ -7,6 +7,7 @@ import { DatePicker } from './DatePicker';
 import { triggerHaptic } from './haptics';
 import { applyLayoutDirection } from './layoutDirection';
 import { locationService } from './locationService';
+import { MapView } from './MapView';
 import { pickSquarePhoto } from './photoPicker';
 import { secureStore } from './secureStore';
 
@@ -19,6 +20,7 @@ export const deviceServices = {
   createSocket: io,
   DatePicker,
   locationService,
+  MapView,
   openAppSettings: () => Linking.openSettings(),
   openWebPage: (url) => openBrowserAsync(url),
   pickSquarePhoto,

@@ -2,12 +2,23 @@ import * as Location from 'expo-location';
 
 /** @typedef {'granted' | 'undetermined' | 'denied' | 'blocked' | 'disabled'} LocationStatus */
 
+const MAX_POSITION_AGE_MS = 60_000;
+const REQUIRED_ACCURACY_METERS = 100;
+
 /** @returns {Promise<LocationStatus>} 'blocked' can be changed only in the system settings. */
 async function toLocationStatus(permission) {
   if (permission.granted) {
     return (await Location.hasServicesEnabledAsync()) ? 'granted' : 'disabled';
   }
   return permission.canAskAgain ? permission.status : 'blocked';
+}
+
+function requestPosition() {
+  return Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.Balanced,
+    // Closing Android's accuracy dialog foregrounds the app, which would request a position again.
+    mayShowUserSettingsDialog: false,
+  });
 }
 
 export const locationService = {
@@ -21,9 +32,11 @@ export const locationService = {
 
   /** Can stay pending for a long time indoors; callers apply their own timeout. */
   async getCurrentPoint() {
-    const { coords } = await Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.Balanced,
+    const recentPosition = await Location.getLastKnownPositionAsync({
+      maxAge: MAX_POSITION_AGE_MS,
+      requiredAccuracy: REQUIRED_ACCURACY_METERS,
     });
+    const { coords } = recentPosition ?? (await requestPosition());
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

@@ -3,6 +3,7 @@ import { I18nManager, View } from 'react-native';
 
 import { createFakeLocationService } from '../../dev/fakes/locationService';
 import { createFakePushService } from '../../dev/fakes/pushService';
+import { StaticMapView } from './StaticMapView';
 
 export const API_URL = 'https://help.example.org';
 
@@ -23,6 +24,7 @@ export function createFakeDeviceServices() {
     }),
     DatePicker: (props) => createElement(View, { testID: 'date-picker', ...props }),
     locationService: createFakeLocationService(),
+    MapView: StaticMapView,
     openAppSettings: jest.fn(async () => {}),
     openWebPage: jest.fn(async () => {}),
     pickSquarePhoto: jest.fn(async () => ({ status: 'canceled' })),

@@ -1,0 +1,21 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { SHADOWS } from '../../constants/theme';
+import { IconButton } from '../ui/IconButton';
+import { Spinner } from '../ui/Spinner';
+
+/** An IconButton that floats over a map. `className` and `style` position it. */
+export function MapButton({ isLoading = false, className, style, ...buttonProps }) {
+  return (
+    <View
+      className={clsx(
+        'absolute h-11 w-11 items-center justify-center rounded-full bg-surface',
+        className,
+      )}
+      style={[SHADOWS.floating, style]}
+    >
+      {isLoading ? <Spinner /> : <IconButton variant="surface" {...buttonProps} />}
+    </View>
+  );
+}
