@@ -1,8 +1,10 @@
 import { Stack } from 'expo-router';
 
+import { PushHost } from '../../components/push/PushHost';
 import { useCurrentUserSync } from '../../hooks/account/useCurrentUserSync';
 import { useLocaleSync } from '../../hooks/account/useLocaleSync';
 import { usePendingPath } from '../../hooks/usePendingPath';
+import { PushProvider } from '../../providers/PushProvider';
 
 // Keeps the tabs under a screen that a link opens, so that Back leads to the Feed.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -12,5 +14,10 @@ export default function MainLayout() {
   useLocaleSync();
   usePendingPath();
 
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <PushProvider>
+      <Stack screenOptions={{ headerShown: false }} />
+      <PushHost />
+    </PushProvider>
+  );
 }

@@ -1,0 +1,13 @@
+import { usePushListener } from '../../hooks/push/usePushListener';
+import { usePushSuggestion } from '../../hooks/push/usePushSuggestion';
+import { usePushTokenSync } from '../../hooks/push/usePushTokenSync';
+import { PushPermissionSheet } from './PushPermissionSheet';
+
+/** Runs the push behavior that belongs to no single screen. */
+export function PushHost() {
+  const { isShown, acceptSuggestion, dismissSuggestion } = usePushSuggestion();
+  usePushTokenSync();
+  usePushListener();
+
+  return isShown && <PushPermissionSheet onAccept={acceptSuggestion} onClose={dismissSuggestion} />;
+}

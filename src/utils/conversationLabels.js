@@ -1,0 +1,47 @@
+import { daysInWeek } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { t } from 'i18next';
+
+import { CATEGORY_STYLES } from '../constants/categories';
+import { formatCalendarDate, formatDate } from './dates';
+import { getDisplayName } from './users';
+
+const REMOVED_POST_STYLE = { icon: 'trash', tone: 'neutral' };
+
+/** Returns the `{title, icon, tone}` of a conversation's post. */
+export function getPostAppearance(post) {
+  if (post.isRemoved) {
+    return { title: t('postStatus.removed'), ...REMOVED_POST_STYLE };
+  }
+  return { title: post.title, ...CATEGORY_STYLES[post.category] };
+}
+
+/** `isOwn` is whether the current user caused the event. */
+export function formatStatusEvent(messageType, { isOwn, otherUser }) {
+  return t(`chat.events.${messageType}`, {
+    context: isOwn ? 'own' : undefined,
+    name: getDisplayName(otherUser),
+  });
+}
+
+export function formatInboxTime(date) {
+  const dayCount = differenceInCalendarDays(new Date(), date);
+  if (dayCount <= 0) {
+    return formatDate(date, 'time');
+  }
+  if (dayCount === 1) {
+    return t('time.yesterday');
+  }
+  return formatDate(date, dayCount < daysInWeek ? 'shortWeekday' : 'shortDate');
+}
+
+export function formatMessageDate(date) {
+  const dayCount = differenceInCalendarDays(new Date(), date);
+  if (dayCount <= 0) {
+    return t('time.today');
+  }
+  if (dayCount === 1) {
+    return t('time.yesterday');
+  }
+  return dayCount < daysInWeek ? formatDate(date, 'weekday') : formatCalendarDate(date);
+}
