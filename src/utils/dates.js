@@ -4,6 +4,7 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
 import { enUS } from 'date-fns/locale/en-US';
 import { he } from 'date-fns/locale/he';
 import i18next, { t } from 'i18next';
@@ -22,6 +23,12 @@ export function formatCalendarDate(date) {
   return formatDate(date, isThisYear(date) ? 'dayMonth' : 'dayMonthYear');
 }
 
+/** Formats as "9:12" today, and as "8 January, 9:12" on any other day. */
+export function formatUpdateTime(date) {
+  const time = formatDate(date, 'time');
+  return isToday(date) ? time : `${formatCalendarDate(date)}, ${time}`;
+}
+
 export function formatRelativeTime(date) {
   const now = new Date();
   const minuteCount = differenceInMinutes(now, date);
@@ -34,7 +41,8 @@ export function formatRelativeTime(date) {
   if (hourCount < 1) {
     return t('time.minutesAgo', { count: minuteCount });
   }
-  if (hourCount < HOURS_PER_DAY) {
+  // The day on which daylight saving time ends has 25 hours.
+  if (hourCount < HOURS_PER_DAY || dayCount === 0) {
     return t('time.hoursAgo', { count: hourCount });
   }
   if (dayCount < DAYS_PER_WEEK) {

@@ -1,10 +1,13 @@
 const RTL_LETTER_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const LETTER_PATTERN = /\p{L}/u;
-const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}\p{Cc}]/u;
+// Hangul fillers and the blank Braille pattern are letters and symbols that draw nothing.
+const VISIBLE_CHARACTER_PATTERN = /[^\p{Cc}\p{Cf}\p{Mn}\p{Z}\u115F\u1160\u2800\u3164\uFFA0]/u;
+// The server's whitespace. Unlike String.trim's, it has U+001C to U+001F and U+0085, and no U+FEFF.
+const TRIMMED_TEXT_PATTERN = /[^\p{Z}\t-\r\x1C-\x1F\x85](?:.*[^\p{Z}\t-\r\x1C-\x1F\x85])?/su;
 
 /** Trims `text`. Text that holds only whitespace and invisible marks becomes empty. */
 export function normalizeText(text) {
-  return VISIBLE_CHARACTER_PATTERN.test(text) ? text.trim() : '';
+  return VISIBLE_CHARACTER_PATTERN.test(text) ? text.match(TRIMMED_TEXT_PATTERN)[0] : '';
 }
 
 /** Counts Unicode code points after normalizing, as the server does. */

@@ -1,5 +1,15 @@
+import { FeedHeader } from '../../../components/feed/FeedHeader';
+import { FeedList } from '../../../components/feed/FeedList';
 import { Screen } from '../../../components/ui/Screen';
+import { useFeedSearch } from '../../../hooks/feed/useFeedSearch';
 
 export default function FeedScreen() {
-  return <Screen />;
+  const search = useFeedSearch();
+
+  return (
+    <Screen>
+      <FeedHeader search={search} />
+      <FeedList searchQuery={search.searchQuery} />
+    </Screen>
+  );
 }

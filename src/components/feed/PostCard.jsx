@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { formatRelativeTime } from '../../utils/dates';
+import { formatDistance } from '../../utils/postLabels';
+import { CategoryTag } from '../posts/CategoryTag';
+import { NeededByTag } from '../posts/NeededByTag';
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { Card } from '../ui/Card';
+import { IconLabel } from '../ui/IconLabel';
+import { RatingSummary } from '../ui/RatingSummary';
+import { UserText } from '../ui/UserText';
+
+export function PostCard({ post }) {
+  return (
+    <Card onPress={() => router.navigate(`/posts/${post.id}`)} className="gap-2.5">
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <CategoryTag category={post.category} />
+        <NeededByTag neededBy={post.neededBy} />
+        <AppText variant="caption" color="muted" align="end" className="grow">
+          {formatRelativeTime(post.createdAt)}
+        </AppText>
+      </View>
+      <View className="gap-1">
+        <UserText variant="heading">{post.title}</UserText>
+        {post.body !== '' && (
+          <UserText variant="small" color="muted" numberOfLines={2}>
+            {post.body.replace(/\s+/g, ' ')}
+          </UserText>
+        )}
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <AuthorSummary author={post.author} />
+        <IconLabel icon="location" color="accent" weight="medium">
+          {formatDistance(post.distanceKm)}
+        </IconLabel>
+      </View>
+    </Card>
+  );
+}
+
+function AuthorSummary({ author }) {
+  return (
+    <View className="max-w-full flex-row items-center gap-2">
+      <Avatar user={author} size={30} />
+      <UserText variant="label" align="start" numberOfLines={1} className="shrink">
+        {author.displayName}
+      </UserText>
+      <View>
+        <RatingSummary user={author} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { useUpdateCurrentUser } from '../../hooks/account/useUpdateCurrentUser';
+import { useSession } from '../../providers/SessionProvider';
+import { roundPoint } from '../../utils/geo';
+import { PointPickerModal } from '../map/PointPickerModal';
+
+/** The map picker, saving its point as the user's home point. Open while mounted. */
+export function HomePointPicker({ onSaved, onClose }) {
+  const { user } = useSession();
+  const updateUser = useUpdateCurrentUser();
+
+  function saveHomePoint(point) {
+    updateUser.mutate({ homePoint: roundPoint(point) }, { onSuccess: onSaved });
+  }
+
+  return (
+    <PointPickerModal
+      purpose="home"
+      initialPoint={user.homePoint}
+      isSaving={updateUser.isPending}
+      error={updateUser.error}
+      onConfirm={saveHomePoint}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { t } from 'i18next';
+
+import { RADIUS_OPTIONS_KM } from '../constants/limits';
+
+/** Returns the `{title, message}` that says why no post is listed. */
+export function getEmptyFeedText({ radiusKm, category, searchQuery }) {
+  if (searchQuery) {
+    return {
+      title: t('feed.empty.searchTitle'),
+      message: t('feed.empty.searchMessage', { radiusKm, searchQuery }),
+    };
+  }
+  const title = t('feed.empty.title');
+  if (category) {
+    const categoryName = t(`categories.${category}`);
+    return {
+      title,
+      message: t('feed.empty.categoryMessage', { radiusKm, category: categoryName }),
+    };
+  }
+  const hasWiderRadius = RADIUS_OPTIONS_KM.some((optionKm) => optionKm > radiusKm);
+  return {
+    title,
+    message: hasWiderRadius ? t('feed.empty.message') : t('feed.empty.maxRadiusMessage'),
+  };
+}
