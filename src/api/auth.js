@@ -2,12 +2,17 @@ import { apiClient, formatAuthorizationHeader } from './client';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+/** @returns {Promise<Schemas['CodeDelivery']>} */
 export function requestCode(phoneE164) {
   return apiClient.post('/auth/request-code', { phoneE164 });
 }
 
-export function verifyCode({ phone, code }) {
-  return apiClient.post('/auth/verify', { phone, code });
+/**
+ * @param {Schemas['SignInRequest']} credentials
+ * @returns {Promise<Schemas['Session']>}
+ */
+export function verifyCode(credentials) {
+  return apiClient.post('/auth/verify', credentials);
 }
 
 /** @returns {Promise<void>} */

@@ -4,7 +4,7 @@ import { apiClient } from './client';
 
 /**
  * @param {Schemas['ReportRequest']} report
- * @returns {Promise<void>}
+ * @returns {Promise<Schemas['Report']>}
  */
 export function createReport(report) {
   return apiClient.post('/reports', report);

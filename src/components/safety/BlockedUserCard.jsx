@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { getDisplayName } from '../../utils/users';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { UserText } from '../ui/UserText';
+
+export function BlockedUserCard({ user, onUnblock }) {
+  const { t } = useTranslation();
+  const name = getDisplayName(user);
+  const actionLabel = t('blocking.unblock.action');
+
+  return (
+    <Card className="flex-row items-center gap-3">
+      <Avatar user={user} />
+      <UserText weight="medium" align="start" className="flex-1">
+        {name}
+      </UserText>
+      <Button
+        isCompact
+        variant="secondary"
+        label={actionLabel}
+        aria-label={`${actionLabel}, ${name}`}
+        onPress={onUnblock}
+        className="max-w-[50%]"
+      />
+    </Card>
+  );
+}
