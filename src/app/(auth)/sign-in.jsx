@@ -1,5 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { LanguageSwitch } from '../../components/auth/LanguageSwitch';
+import { LegalConsent } from '../../components/auth/LegalConsent';
+import { PhoneField } from '../../components/auth/PhoneField';
+import { Button } from '../../components/ui/Button';
+import { FormContent } from '../../components/ui/FormContent';
+import { Headline } from '../../components/ui/Headline';
+import { OrbitIllustration } from '../../components/ui/OrbitIllustration';
 import { Screen } from '../../components/ui/Screen';
+import { Wordmark } from '../../components/ui/Wordmark';
+import { usePhoneForm } from '../../hooks/auth/usePhoneForm';
+
+// On a shorter window, the illustration would push the phone field out of view.
+const MIN_ILLUSTRATED_HEIGHT = 660;
 
 export default function SignInScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const form = usePhoneForm();
+
+  return (
+    <Screen isSurface>
+      <FormContent
+        hasFooterBorder={false}
+        footer={
+          <Button
+            label={form.failure?.isRetryable ? t('actions.retry') : t('signIn.sendCode')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitPhone}
+          />
+        }
+      >
+        <View className="flex-row flex-wrap items-center justify-between gap-2 pt-3">
+          <Wordmark />
+          <LanguageSwitch />
+        </View>
+        <View className="grow justify-center gap-5">
+          {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
+            <OrbitIllustration size={height * 0.3} />
+          )}
+          <Headline variant="display" title={t('signIn.title')} message={t('signIn.message')} />
+          <PhoneField form={form} />
+        </View>
+        <LegalConsent />
+      </FormContent>
+    </Screen>
+  );
 }
