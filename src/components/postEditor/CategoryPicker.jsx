@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { CATEGORIES, CATEGORY_STYLES } from '../../constants/categories';
+import { useThemeColors } from '../../hooks/useThemeColors';
+import { AppText } from '../ui/AppText';
+import { ErrorText } from '../ui/ErrorText';
+import { Icon } from '../ui/Icon';
+
+export function CategoryPicker({ value, error, onChange }) {
+  const { t } = useTranslation();
+  const label = t('postEditor.categoryLabel');
+
+  return (
+    <View className="gap-1.5">
+      <AppText variant="label">{label}</AppText>
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+        {CATEGORIES.map((category) => (
+          <CategoryTile
+            key={category}
+            category={category}
+            isSelected={category === value}
+            onPress={() => onChange(category)}
+          />
+        ))}
+      </View>
+      <ErrorText message={error} />
+    </View>
+  );
+}
+
+function CategoryTile({ category, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const { icon, tone } = CATEGORY_STYLES[category];
+  const label = t(`categories.${category}`);
+
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className="min-h-[70px] min-w-[30%] grow items-center justify-center gap-0.5 rounded-field border-[1.5px] p-2 active:opacity-70"
+      style={{
+        backgroundColor: isSelected ? colors[`${tone}-soft`] : colors.surface,
+        borderColor: isSelected ? colors[tone] : colors.border,
+      }}
+    >
+      <Icon name={icon} size={24} color={tone} />
+      <AppText variant="label" color={isSelected ? tone : 'foreground'} align="center">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { getPublicPost } from '../../api/posts';
+import { queryKeys } from '../../constants/queryKeys';
+import { toUnavailablePost } from '../../utils/postStatus';
+
+/** `data` is a PublicPost or `{unavailableCode}`. */
+export function usePublicPost(slug) {
+  return useQuery({
+    queryKey: queryKeys.publicPost(slug),
+    queryFn: () => getPublicPost(slug).catch(toUnavailablePost),
+  });
+}
