@@ -18,6 +18,11 @@ def require_author(post: Post, user: User) -> None:
         raise PermissionDeniedError(f"user {user.id} is not the author of post {post.id}")
 
 
+def require_author_or_helper(post: Post, user: User) -> None:
+    if user.id not in (post.author_id, post.helper_id):
+        raise PermissionDeniedError(f"user {user.id} is not the author or helper of post {post.id}")
+
+
 def require_status(post: Post, *allowed_statuses: PostStatus) -> None:
     if post.status not in allowed_statuses:
         raise InvalidPostStatusError(

@@ -5,10 +5,9 @@ from django.db import transaction
 from neighborly.accounts.guards import lock_users, require_active
 from neighborly.accounts.models import User
 from neighborly.core.errors import AlreadyRatedError
-from neighborly.posts.guards import require_status
+from neighborly.posts.guards import require_author_or_helper, require_status
 from neighborly.posts.models import Post, PostStatus
 from neighborly.posts.selectors import get_post
-from neighborly.ratings.guards import require_author_or_helper
 from neighborly.ratings.models import Rating
 
 

@@ -9,9 +9,8 @@ from neighborly.chat.guards import require_writable
 from neighborly.chat.models import Conversation
 from neighborly.chat.selectors import select_conversations
 from neighborly.core.errors import ValidationFailedError
-from neighborly.posts.guards import require_author, require_status
+from neighborly.posts.guards import require_author, require_author_or_helper, require_status
 from neighborly.posts.models import Post, PostStatus
-from neighborly.ratings.guards import require_author_or_helper
 from neighborly.workflows.locks import lock_post_with_users
 from neighborly.workflows.transitions import apply_transition, reopen_post
 
