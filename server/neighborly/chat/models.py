@@ -76,6 +76,16 @@ class Conversation(models.Model):
     has_inactive_participant: bool
 
     class Meta:
+        indexes = [
+            # InnoDB ties a foreign key to the first index that starts with its column, and locks
+            # the user whenever an entry of that index changes. These two never change.
+            models.Index(fields=["requester"], name="conversation_requester"),
+            models.Index(fields=["helper"], name="conversation_helper"),
+            models.Index(fields=["requester", "last_message_at"], name="requester_inbox"),
+            models.Index(fields=["helper", "last_message_at"], name="helper_inbox"),
+            models.Index(fields=["requester", "requester_unread_count"], name="requester_unread"),
+            models.Index(fields=["helper", "helper_unread_count"], name="helper_unread"),
+        ]
         constraints = [
             models.UniqueConstraint(fields=["post", "helper"], name="conversation_unique_offer"),
             models.CheckConstraint(
@@ -86,6 +96,10 @@ class Conversation(models.Model):
 
     def __str__(self) -> str:
         return f"Conversation {self.id}"
+
+    @property
+    def participant_ids(self) -> tuple[UUID, UUID]:
+        return self.requester_id, self.helper_id
 
     @property
     def is_blocked(self) -> bool:

@@ -2,13 +2,13 @@ from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
 
-from django.db.models import Case, Exists, F, OuterRef, Q, QuerySet, Sum, When
+from django.db.models import Case, Exists, OuterRef, Q, QuerySet, Sum, When
 
 from neighborly.accounts.models import Block, User
 from neighborly.accounts.selectors import get_blocked_user_ids
 from neighborly.chat.models import Conversation, Message
 from neighborly.core.errors import NotFoundError
-from neighborly.core.pagination import PAGE_SIZE
+from neighborly.core.pagination import PAGE_SIZE, Cursor, order_from_cursor
 from neighborly.posts.models import Post
 
 
@@ -27,16 +27,28 @@ def get_conversation(
     conversations: QuerySet[Conversation], conversation_id: UUID, *, user_id: UUID
 ) -> Conversation:
     """Return one of `conversations`, or raise NotFoundError unless `user_id` is a participant."""
-    try:
-        return filter_by_participant(conversations, user_id).get(id=conversation_id)
-    except Conversation.DoesNotExist:
-        raise NotFoundError(f"conversation {conversation_id} does not exist") from None
+    conversation = conversations.filter(id=conversation_id).first()
+    if conversation is None or user_id not in conversation.participant_ids:
+        raise NotFoundError(f"conversation {conversation_id} does not exist")
+    return conversation
 
 
-def filter_by_participant(
-    conversations: QuerySet[Conversation], user_id: UUID
-) -> QuerySet[Conversation]:
-    return conversations.filter(Q(requester_id=user_id) | Q(helper_id=user_id))
+def list_inbox_ids(
+    conversations: QuerySet[Conversation], *, user_id: UUID, cursor: Cursor | None
+) -> list[UUID]:
+    """Return the ids of the user's next PAGE_SIZE + 1 `conversations`, by last activity.
+
+    Each role is read in the order of its own index. With OR, MySQL would sort the whole inbox.
+    """
+    ordered_rows = order_from_cursor(
+        conversations, cursor=cursor, timestamp_field="last_message_at"
+    )
+    sort_keys = ordered_rows.values_list("last_message_at", "id")
+    row_count = PAGE_SIZE + 1
+    as_requester = sort_keys.filter(requester_id=user_id)[:row_count]
+    as_helper = sort_keys.filter(helper_id=user_id)[:row_count]
+    merged_keys = as_requester.union(as_helper, all=True).order_by("-last_message_at", "-id")
+    return [conversation_id for _, conversation_id in merged_keys[:row_count]]
 
 
 def list_unblocked_conversations(post: Post) -> QuerySet[Conversation]:
@@ -47,26 +59,16 @@ def get_unread_count(user_id: UUID) -> int:
     own_unread_count = Case(
         When(requester_id=user_id, then="requester_unread_count"), default="helper_unread_count"
     )
-    conversations = filter_by_participant(Conversation.objects.all(), user_id)
+    conversations = _list_unread_conversations(user_id)
     return int(conversations.aggregate(total=Sum(own_unread_count, default=0))["total"])
 
 
-def list_undelivered_last_messages(user_id: UUID) -> QuerySet[Message]:
-    """Return the last message of each conversation that holds undelivered ones for `user_id`."""
-    is_pending_for_requester = Q(
-        conversation__requester_id=user_id,
-        conversation__requester_unread_count__gt=0,
-        conversation__requester_last_delivered_sequence_number__lt=F("sequence_number"),
+def list_undelivered_conversations(user_id: UUID) -> QuerySet[Conversation]:
+    own_watermark = Case(
+        When(requester_id=user_id, then="requester_last_delivered_sequence_number"),
+        default="helper_last_delivered_sequence_number",
     )
-    is_pending_for_helper = Q(
-        conversation__helper_id=user_id,
-        conversation__helper_unread_count__gt=0,
-        conversation__helper_last_delivered_sequence_number__lt=F("sequence_number"),
-    )
-    return Message.objects.filter(
-        is_pending_for_requester | is_pending_for_helper,
-        sequence_number=F("conversation__last_sequence_number"),
-    )
+    return _list_unread_conversations(user_id).filter(last_sequence_number__gt=own_watermark)
 
 
 def list_messages_before(conversation: Conversation, sequence_number: int | None) -> MessagePage:
@@ -83,6 +85,13 @@ def list_messages_after(conversation: Conversation, sequence_number: int) -> Mes
     last_number = sequence_number + PAGE_SIZE
     messages = _list_message_range(conversation, sequence_number + 1, last_number)
     return MessagePage(results=messages, has_more=last_number < conversation.last_sequence_number)
+
+
+def _list_unread_conversations(user_id: UUID) -> QuerySet[Conversation]:
+    return Conversation.objects.filter(
+        Q(requester_id=user_id, requester_unread_count__gt=0)
+        | Q(helper_id=user_id, helper_unread_count__gt=0)
+    )
 
 
 def _list_message_range(

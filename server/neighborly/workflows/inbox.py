@@ -9,7 +9,7 @@ from django.db.models import Exists, OuterRef, QuerySet
 from neighborly.accounts.models import User
 from neighborly.chat.models import Conversation
 from neighborly.chat.presence import Presence, get_presence
-from neighborly.chat.selectors import filter_by_participant, get_conversation, select_conversations
+from neighborly.chat.selectors import get_conversation, list_inbox_ids, select_conversations
 from neighborly.core.pagination import Cursor, paginate_queryset
 from neighborly.ratings.models import Rating
 
@@ -37,10 +37,12 @@ class InboxPage:
 def get_inbox_page(
     *, viewer: User, cursor: Cursor | None = None, post_id: UUID | None = None
 ) -> InboxPage:
-    conversations = filter_by_participant(_build_inbox_queryset(), viewer.id)
+    conversations = Conversation.objects.all()
     if post_id:
         conversations = conversations.filter(post_id=post_id)
-    page = paginate_queryset(conversations, cursor=cursor, timestamp_field="last_message_at")
+    conversation_ids = list_inbox_ids(conversations, user_id=viewer.id, cursor=cursor)
+    rows = _build_inbox_queryset().filter(id__in=conversation_ids)
+    page = paginate_queryset(rows, cursor=None, timestamp_field="last_message_at")
     entries = [_build_entry(conversation, viewer) for conversation in page.results]
     return InboxPage(results=entries, next_cursor=page.next_cursor)
 

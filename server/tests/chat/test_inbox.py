@@ -66,14 +66,16 @@ def test_new_message_moves_its_conversation_to_the_top(
     assert get_result_ids(api_client.get("/conversations"))[0] == conversation.id
 
 
-def test_inbox_is_paged_by_cursor(post, api_client):
-    conversations = [create_conversation(post) for _ in range(PAGE_SIZE + 1)]
+def test_inbox_is_paged_by_cursor_across_both_roles(post, user, api_client):
+    conversations = []
+    for _ in range(PAGE_SIZE):
+        conversations += [create_conversation(post), create_conversation(helper=user)]
 
     first_page = api_client.get("/conversations")
     second_page = api_client.get("/conversations", {"cursor": first_page.json()["nextCursor"]})
 
-    assert len(get_result_ids(first_page)) == PAGE_SIZE
-    assert get_result_ids(second_page) == [conversations[0].id]
+    expected_ids = [conversation.id for conversation in reversed(conversations)]
+    assert get_result_ids(first_page) + get_result_ids(second_page) == expected_ids
     assert second_page.json()["nextCursor"] is None
 
 

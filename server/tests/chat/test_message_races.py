@@ -2,7 +2,9 @@ from functools import partial
 from uuid import uuid4
 
 import pytest
+from django.db import transaction
 
+from neighborly.accounts.guards import lock_users
 from neighborly.chat.models import Message
 from neighborly.chat.selectors import get_unread_count
 from neighborly.core.errors import RateLimitedError
@@ -58,3 +60,18 @@ def test_unread_count_holds_under_parallel_sends_and_reads(conversation, user, o
     run_concurrently([*reads, *sends])
 
     assert get_unread_count(other_user.id) == 7
+
+
+def test_message_and_receipt_do_not_wait_for_a_lock_on_a_user(conversation, user, other_user):
+    """They lock the conversation first, so waiting for a user would invert the lock order."""
+    message = send_text(conversation, user)
+    writes = [
+        partial(read_up_to, message, other_user),
+        partial(send_text, conversation, other_user),
+    ]
+
+    with transaction.atomic():
+        lock_users(user.id, other_user.id)
+        run_concurrently(writes)
+
+    assert (get_unread_count(user.id), get_unread_count(other_user.id)) == (2, 0)

@@ -57,7 +57,7 @@ class MessageListView(APIView):
     )
     def get(self, request: AuthenticatedRequest, conversation_id: UUID) -> Response:
         query = validate_query(MessageQuerySerializer, request)
-        conversations = Conversation.objects.only("last_sequence_number")
+        conversations = Conversation.objects.only("requester", "helper", "last_sequence_number")
         conversation = get_conversation(conversations, conversation_id, user_id=request.user.id)
         if "after_sequence_number" in query:
             page = list_messages_after(conversation, query["after_sequence_number"])

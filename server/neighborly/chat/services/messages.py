@@ -52,8 +52,8 @@ def _append_message(conversation: Conversation, message: Message) -> None:
     message.save()
     _update_summary(conversation, message)
 
-    participant_ids = [conversation.requester_id, conversation.helper_id]
-    emit_event_on_commit("message:new", serialize_message(message), user_ids=participant_ids)
+    payload = serialize_message(message)
+    emit_event_on_commit("message:new", payload, user_ids=conversation.participant_ids)
     if settings.PUSH_SENDER:
         enqueue_on_commit(
             send_message_push, countdown_seconds=PUSH_DELAY_SECONDS, message_id=str(message.id)
