@@ -1,6 +1,8 @@
 from rest_framework.authtoken.models import Token
 
 from neighborly.core.events import disconnect_user
+from neighborly.moderation.services.decisions import suspend_user
+from tests.factories.accounts import UserFactory
 
 SERVER_DISCONNECT = "server disconnect"
 
@@ -25,6 +27,12 @@ def test_sign_out_closes_only_the_socket_of_that_user(requester_socket, helper_s
 
 def test_account_deletion_closes_the_socket(requester_socket, api_client):
     api_client.delete("/me")
+
+    assert requester_socket.wait_for_event("disconnect") == SERVER_DISCONNECT
+
+
+def test_suspension_closes_the_socket(user, requester_socket):
+    suspend_user(user, UserFactory(is_staff=True))
 
     assert requester_socket.wait_for_event("disconnect") == SERVER_DISCONNECT
 
