@@ -30,6 +30,11 @@ function runServerCommand(command, commandArguments, options = getServerOptions(
   }
 }
 
+function runManagementCommand(commandArguments) {
+  const options = getServerOptions({ DJANGO_SETTINGS_MODULE: 'dev.settings' });
+  runServerCommand('python', ['manage.py', ...commandArguments], options);
+}
+
 /** Returns the web process and the Celery worker as commands for `concurrently`. */
 function getServerCommands(uvicornArguments, options) {
   return [
@@ -42,4 +47,4 @@ function getServerCommands(uvicornArguments, options) {
   ];
 }
 
-module.exports = { getServerCommands, getServerOptions, runServerCommand };
+module.exports = { getServerCommands, getServerOptions, runManagementCommand, runServerCommand };

@@ -1,0 +1,4 @@
+const { runManagementCommand, runServerCommand } = require('./server');
+
+runManagementCommand(['compilemessages', '--ignore', '.*', '--verbosity', '0']);
+runServerCommand('pytest', process.argv.slice(2));
