@@ -76,7 +76,11 @@ function createAppConfig({ projectRoot, linkHost }) {
       ],
       [
         'expo-notifications',
-        { icon: getAssetPath('images/mark-white.png'), color: colors.light['accent-solid'] },
+        {
+          icon: getAssetPath('images/mark-white.png'),
+          color: colors.light['accent-solid'],
+          defaultChannel: 'default',
+        },
       ],
       [
         'expo-splash-screen',

@@ -24,3 +24,8 @@ body {
   margin: 0 auto;
   transform: translateZ(0);
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -48,7 +48,10 @@ export async function createUser({
   await callApi(null, 'POST', '/auth/request-code', { phoneE164: phone });
   const code = await getLatestCode(phone);
   const { token } = await callApi(null, 'POST', '/auth/verify', { phone, code });
-  const user = await callApi({ token }, 'PATCH', '/me', { displayName, homePoint });
+  const user = await callApi({ token }, 'PATCH', '/me', {
+    displayName,
+    homePoint: homePoint ?? undefined,
+  });
   return { ...user, token };
 }
 

@@ -6,6 +6,7 @@ export const TEXT_LIMITS = {
   messageText: { minLength: 1, maxLength: 2000 },
   ratingComment: { minLength: 0, maxLength: 300 },
   reportDetails: { minLength: 0, maxLength: 500 },
+  searchQuery: { minLength: 0, maxLength: 100 },
 };
 
 export const RADIUS_OPTIONS_KM = [1, 3, 5, 10];

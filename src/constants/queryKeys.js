@@ -4,6 +4,7 @@ export const queryKeys = {
   currentUser: ['currentUser'],
   alertSettings: ['alertSettings'],
   emailAddress: ['emailAddress'],
+  position: ['position'],
   neighborhood: (point) => ['neighborhood', point],
   publicPost: (slug) => ['publicPost', slug],
 
