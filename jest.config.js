@@ -1,6 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ES_MODULE_PACKAGES = 'supercluster|kdbush';
+const PLATFORMS = ['ios', 'android'];
+const NODE_PROJECT_NAMES = ['integration', 'build'];
 
 function createPlatformProject(platform) {
   return {
@@ -8,7 +10,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test', '<rootDir>/src'],
     testMatch: ['**/*.test.{js,jsx}'],
-    testPathIgnorePatterns: ['<rootDir>/test/integration/'],
+    testPathIgnorePatterns: NODE_PROJECT_NAMES.map((name) => `<rootDir>/test/${name}/`),
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
@@ -21,8 +23,18 @@ function createPlatformProject(platform) {
   };
 }
 
+function createNodeProject(name) {
+  return {
+    displayName: name,
+    testEnvironment: 'node',
+    roots: ['<rootDir>/test'],
+    testMatch: [`**/test/${name}/*.test.js`],
+    transform: { '\\.js$': ['babel-jest', { caller: { isServer: true } }] },
+  };
+}
+
 module.exports = {
   // The first render in a file compiles every route when the transform cache is cold.
   testTimeout: 120_000,
-  projects: [createPlatformProject('ios'), createPlatformProject('android')],
+  projects: [...PLATFORMS.map(createPlatformProject), ...NODE_PROJECT_NAMES.map(createNodeProject)],
 };

@@ -1,19 +1,22 @@
 /**
  * A PushService without a platform behind it.
  * `promptResult` is the status that the permission prompt produces.
+ * `launchPath` is the path of a notification whose tap started the app.
  */
 export function createFakePushService({
   initialStatus = 'undetermined',
   promptResult = 'granted',
   token = `android:fake-${Math.random().toString(36).slice(2)}`,
+  launchPath,
 } = {}) {
   const handlers = new Set();
   let status = initialStatus;
-  let launchPush = null;
+  let launchPush = launchPath && { path: launchPath, wasTapped: true };
 
   return {
     token,
     receivedPushes: [],
+    badgeCount: 0,
 
     async register({ shouldPrompt = true } = {}) {
       if (shouldPrompt && status === 'undetermined') {
@@ -29,6 +32,10 @@ export function createFakePushService({
         launchPush = null;
       }
       return () => handlers.delete(handler);
+    },
+
+    async setBadgeCount(count) {
+      this.badgeCount = count;
     },
 
     /** Delivers `{path, wasTapped}`. Before any handler exists, it acts as a cold start. */

@@ -1,21 +1,43 @@
 import * as Notifications from 'expo-notifications';
+import { t } from 'i18next';
 import { Platform } from 'react-native';
 
 /**
  * @typedef {object} PushService
  * @property {(options?: {shouldPrompt?: boolean}) => Promise<PushRegistration>} register
  * @property {(handler: (push: {path: string, wasTapped: boolean}) => void) => () => void} onReceive
+ * @property {(count: number) => Promise<unknown>} setBadgeCount Sets the app icon's badge.
  *
  * @typedef {{status: 'granted', token: string} | {status: 'undetermined' | 'denied' | 'unavailable'}} PushRegistration
  */
 
-function getPath(notification) {
-  return notification.request.content.data?.path;
+// Must equal the `defaultChannel` of the expo-notifications plugin in the app config.
+const ANDROID_CHANNEL_ID = 'default';
+
+// The server sends no push for a message that was read, so one is worth showing in the foreground.
+const FOREGROUND_BEHAVIOR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: true,
+};
+
+// `content.data` holds an FCM message's data. On iOS it holds only the APNs payload's `body` key;
+// the whole payload is in `trigger.payload`.
+function getPath({ request: { content, trigger } }) {
+  return content.data?.path ?? trigger?.payload?.path;
 }
 
 /** @type {PushService} */
 export const pushService = {
   async register({ shouldPrompt = true } = {}) {
+    // Android 13 and later show the permission prompt only once a channel exists.
+    if (Platform.OS === 'android') {
+      await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+        name: t('pushChannelName'),
+        importance: Notifications.AndroidImportance.HIGH,
+      });
+    }
     const permission = shouldPrompt
       ? await Notifications.requestPermissionsAsync()
       : await Notifications.getPermissionsAsync();
@@ -43,6 +65,7 @@ export const pushService = {
       handleResponse(launchResponse);
     }
 
+    Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
     const subscriptions = [
       Notifications.addNotificationResponseReceivedListener(handleResponse),
       Notifications.addNotificationReceivedListener((notification) =>
@@ -51,4 +74,6 @@ export const pushService = {
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
+
+  setBadgeCount: (count) => Notifications.setBadgeCountAsync(count),
 };

@@ -45,3 +45,21 @@ export function formatMessageDate(date) {
   }
   return dayCount < daysInWeek ? formatDate(date, 'weekday') : formatCalendarDate(date);
 }
+
+export function formatPostStatus({ post, isAssignedHelper }) {
+  if (post.status === 'open') {
+    return `${t('postStatus.open')} · ${t('post.offerCount', { count: post.offerCount })}`;
+  }
+  if (post.status === 'in_progress' && !isAssignedHelper) {
+    return t('chat.events.other_helper_assigned');
+  }
+  return t(`postStatus.${post.status}`);
+}
+
+/** Returns what a screen reader says for a message from `otherUser`. */
+export function describeReceivedMessage({ messageType, text }, otherUser) {
+  if (messageType !== 'text') {
+    return formatStatusEvent(messageType, { isOwn: false, otherUser });
+  }
+  return t('chat.receivedMessage', { name: getDisplayName(otherUser), text });
+}

@@ -1,5 +1,6 @@
 import { act, renderRouter } from 'expo-router/testing-library';
 
+import { createFakeSocketServer } from '../../dev/fakes/socketServer';
 import { AppProviders } from '../../src/providers/AppProviders';
 import { CREDENTIALS_KEY } from '../../src/session/sessionManager';
 import { openUserStore } from '../../src/storage/userStore';
@@ -34,6 +35,7 @@ export async function renderApp({
   isSignedIn = true,
   isOnline = true,
   services: serviceOverrides,
+  socketServer = createFakeSocketServer({ userId: user.id }),
   mockResponses,
 } = {}) {
   const api = createMockApi(user);
@@ -42,6 +44,7 @@ export async function renderApp({
   let connectivityListener;
   const services = {
     ...createFakeDeviceServices(),
+    createSocket: socketServer.createSocket,
     subscribeToConnectivity(_apiUrl, listener) {
       connectivityListener = listener;
       listener(isOnline);
@@ -62,6 +65,7 @@ export async function renderApp({
   return {
     api,
     services,
+    socketServer,
     getPathname,
     unmount,
     setOnline: (nextIsOnline) => act(async () => connectivityListener(nextIsOnline)),

@@ -5,6 +5,7 @@ import { useCurrentUserSync } from '../../hooks/account/useCurrentUserSync';
 import { useLocaleSync } from '../../hooks/account/useLocaleSync';
 import { usePendingPath } from '../../hooks/usePendingPath';
 import { PushProvider } from '../../providers/PushProvider';
+import { RealtimeProvider } from '../../providers/RealtimeProvider';
 
 // Keeps the tabs under a screen that a link opens, so that Back leads to the Feed.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -15,9 +16,11 @@ export default function MainLayout() {
   usePendingPath();
 
   return (
-    <PushProvider>
-      <Stack screenOptions={{ headerShown: false }} />
-      <PushHost />
-    </PushProvider>
+    <RealtimeProvider>
+      <PushProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+        <PushHost />
+      </PushProvider>
+    </RealtimeProvider>
   );
 }

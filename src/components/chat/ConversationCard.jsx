@@ -2,11 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  formatInboxTime,
-  formatStatusEvent,
-  getPostAppearance,
-} from '../../utils/conversationLabels';
+import { formatInboxTime, getPostAppearance } from '../../utils/conversationLabels';
 import { getDisplayName } from '../../utils/users';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
@@ -16,6 +12,7 @@ import { Icon } from '../ui/Icon';
 import { RatingSummary } from '../ui/RatingSummary';
 import { Tag } from '../ui/Tag';
 import { UserText } from '../ui/UserText';
+import { ConversationPreview } from './ConversationPreview';
 
 /** Without `isPostShown`, the other user's rating replaces the post's title. */
 export function ConversationCard({ conversation, isPostShown = false }) {
@@ -45,7 +42,7 @@ export function ConversationCard({ conversation, isPostShown = false }) {
           <HelperSummary conversation={conversation} />
         )}
         <View className="flex-row items-center gap-2">
-          <LastMessagePreview conversation={conversation} isUnread={isUnread} />
+          <ConversationPreview conversation={conversation} isUnread={isUnread} />
           <View aria-hidden>
             <CountBadge count={unreadCount} />
           </View>
@@ -77,34 +74,6 @@ function HelperSummary({ conversation }) {
       {conversation.isAssignedHelper && (
         <Tag icon="checkmark-circle" tone="success" label={t('inbox.assignedHelper')} />
       )}
-    </View>
-  );
-}
-
-function LastMessagePreview({ conversation, isUnread }) {
-  const { t } = useTranslation();
-  const { otherUser, lastMessageType, lastMessagePreview } = conversation;
-  const isOwn = conversation.lastMessageSenderId !== otherUser.id;
-  const textProps = {
-    variant: isUnread ? 'label' : 'small',
-    color: isUnread ? 'foreground' : 'muted',
-    numberOfLines: 1,
-  };
-
-  if (lastMessageType !== 'text') {
-    return (
-      <AppText {...textProps} className="flex-1">
-        {formatStatusEvent(lastMessageType, { isOwn, otherUser })}
-      </AppText>
-    );
-  }
-  // The prefix is a separate element, so that it does not set the direction of the preview.
-  return (
-    <View className="flex-1 flex-row gap-1">
-      {isOwn && <AppText {...textProps}>{t('inbox.ownMessagePrefix')}</AppText>}
-      <UserText {...textProps} align="start" className="flex-1">
-        {lastMessagePreview}
-      </UserText>
     </View>
   );
 }

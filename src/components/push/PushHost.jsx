@@ -1,3 +1,4 @@
+import { useAppIconBadge } from '../../hooks/push/useAppIconBadge';
 import { usePushListener } from '../../hooks/push/usePushListener';
 import { usePushSuggestion } from '../../hooks/push/usePushSuggestion';
 import { usePushTokenSync } from '../../hooks/push/usePushTokenSync';
@@ -8,6 +9,7 @@ export function PushHost() {
   const { isShown, acceptSuggestion, dismissSuggestion } = usePushSuggestion();
   usePushTokenSync();
   usePushListener();
+  useAppIconBadge();
 
   return isShown && <PushPermissionSheet onAccept={acceptSuggestion} onClose={dismissSuggestion} />;
 }

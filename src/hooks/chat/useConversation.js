@@ -3,9 +3,11 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getConversation } from '../../api/conversations';
 import { queryKeys } from '../../constants/queryKeys';
 import { createPersistedMeta } from '../../storage/queryPersistence';
+import { usePresenceInterval } from './usePresenceInterval';
 
 export function useConversation(conversationId) {
   const queryClient = useQueryClient();
+  const refetchInterval = usePresenceInterval();
 
   function findInboxRow() {
     const pages = queryClient.getQueryData(queryKeys.inbox)?.pages ?? [];
@@ -15,9 +17,10 @@ export function useConversation(conversationId) {
   return useQuery({
     queryKey: queryKeys.conversation(conversationId),
     queryFn: () => getConversation(conversationId),
-    // The Inbox row renders at once, also offline, and counts as stale.
+    // The Inbox row renders at once, also offline.
     initialData: findInboxRow,
-    initialDataUpdatedAt: 0,
+    staleTime: 0,
+    refetchInterval,
     meta: createPersistedMeta(),
   });
 }

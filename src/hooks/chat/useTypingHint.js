@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useRealtime } from '../../providers/RealtimeProvider';
+
+export const TYPING_THROTTLE_MS = 3000;
+export const TYPING_TIMEOUT_MS = 5000;
+
+/** Returns whether the other participant of `conversation` is typing. */
+export function useIsOtherUserTyping({ id: conversationId, otherUser }) {
+  const { socketClient } = useRealtime();
+  const [isTyping, setIsTyping] = useState(false);
+
+  useEffect(() => {
+    let expiryTimer = null;
+
+    const unsubscribeFromTyping = socketClient.subscribe('typing', (hint) => {
+      if (hint.conversationId === conversationId) {
+        setIsTyping(true);
+        clearTimeout(expiryTimer);
+        expiryTimer = setTimeout(() => setIsTyping(false), TYPING_TIMEOUT_MS);
+      }
+    });
+    const unsubscribeFromMessages = socketClient.subscribe('message:new', (message) => {
+      if (message.conversationId === conversationId && message.senderId === otherUser.id) {
+        setIsTyping(false);
+      }
+    });
+
+    return () => {
+      clearTimeout(expiryTimer);
+      unsubscribeFromTyping();
+      unsubscribeFromMessages();
+    };
+  }, [socketClient, conversationId, otherUser.id]);
+
+  return isTyping;
+}
+
+/** Sends the current user's typing hint, at most once in TYPING_THROTTLE_MS. */
+export function useTypingNotifier(conversationId) {
+  const { socketClient } = useRealtime();
+  const lastSentAtMs = useRef(0);
+
+  return {
+    notifyTyping() {
+      if (Date.now() - lastSentAtMs.current >= TYPING_THROTTLE_MS) {
+        lastSentAtMs.current = Date.now();
+        socketClient.sendHint('typing', { conversationId });
+      }
+    },
+
+    resetThrottle() {
+      lastSentAtMs.current = 0;
+    },
+  };
+}
