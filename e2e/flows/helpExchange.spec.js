@@ -12,7 +12,6 @@ import {
   getAtHomeOptions,
   getButton,
   getCard,
-  openTab,
   publishPost,
 } from '../support/posts';
 
