@@ -14,7 +14,7 @@ function addColorVariables({ addBase }) {
 }
 
 module.exports = {
-  content: [`${__dirname}/{src,dev}/**/*.jsx`],
+  content: [`${__dirname}/src/**/*.jsx`, `${__dirname}/dev/*/*.jsx`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
