@@ -2,6 +2,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
+import { Image } from 'expo-image';
 
 import { revokeToken, verifyCode } from '../api/auth';
 import { setAuthentication } from '../api/client';
@@ -76,6 +77,7 @@ export function createSessionManager({ secureStore, queryClient }) {
     queryClient.clear();
     await secureStore.deleteItem(CREDENTIALS_KEY);
     await eraseUserStores();
+    await Image.clearDiskCache();
   }
 
   async function signOut() {

@@ -25,7 +25,7 @@ export function BlockSheet({ user, isBlocked, onClose }) {
     <ConfirmationSheet
       title={t(`${keyPrefix}.title`, { name })}
       message={t(`${keyPrefix}.message`)}
-      confirmLabel={t(`${keyPrefix}.action`)}
+      confirmLabel={t(`${keyPrefix}.confirm`)}
       isDestructive={shouldBlock}
       mutation={mutation}
       onConfirm={() => mutation.mutate(shouldBlock, { onSuccess: handleSuccess })}

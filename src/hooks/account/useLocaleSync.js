@@ -26,11 +26,15 @@ export function useLocaleSync() {
 
   useEffect(() => {
     if (isOnline) {
-      updateCurrentUser({
-        language,
-        deviceLanguage: getDeviceLanguage(),
-        timeZone: getCalendars()[0].timeZone ?? undefined,
-      });
+      updateCurrentUser({ language, deviceLanguage: getDeviceLanguage() });
     }
   }, [isOnline, language, updateCurrentUser]);
+
+  // A separate request, because the server refuses a zone such as "GMT+02:00".
+  useEffect(() => {
+    const { timeZone } = getCalendars()[0];
+    if (isOnline && timeZone && timeZone !== user.timeZone) {
+      updateCurrentUser({ timeZone });
+    }
+  }, [isOnline, user.timeZone, updateCurrentUser]);
 }
