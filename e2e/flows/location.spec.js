@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_AREA } from '../../src/constants/map';
 import { offsetPoint } from '../../src/utils/geo';
 import { callApi, createPost, createUser } from '../support/api';
-import { createUserWithoutHome } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 
 /** Taps the picker's map, which opens on DEFAULT_AREA, `distanceKm` south of its center. */
@@ -19,12 +18,14 @@ function createPostNorthOfCenter(author, northKm) {
   return createPost(author, { title: `Request ${randomUUID()}`, point });
 }
 
-test('with location denied, the Feed lists posts around the picked home point', async ({ openApp }) => {
+test('with location denied, the Feed lists posts around the picked home point', async ({
+  openApp,
+}) => {
   const author = await createUser();
   const nearPost = await createPostNorthOfCenter(author, -3.5);
   const farPost = await createPostNorthOfCenter(author, 1);
   const page = await openApp({
-    user: await createUserWithoutHome(),
+    user: await createUser({ homePoint: null }),
     device: { location: { promptResult: 'denied' } },
   });
 
@@ -39,8 +40,11 @@ test('with location denied, the Feed lists posts around the picked home point', 
 });
 
 test('with location allowed, the rounded position becomes the home point', async ({ openApp }) => {
-  const user = await createUserWithoutHome();
-  const page = await openApp({ user, device: { location: { point: { lat: -25.12345, lng: 130.98765 } } } });
+  const user = await createUser({ homePoint: null });
+  const page = await openApp({
+    user,
+    device: { location: { point: { lat: -25.12345, lng: 130.98765 } } },
+  });
 
   await page.getByRole('button', { name: 'Use my location' }).click();
 

@@ -1,4 +1,4 @@
-import { createUserWithoutHome } from '../support/feed';
+import { createUser } from '../support/api';
 import { defineScreenshots, failRequests } from '../support/screenshots';
 
 const LOCATION_OPTIONS_BY_STATUS = {
@@ -9,7 +9,7 @@ const LOCATION_OPTIONS_BY_STATUS = {
 };
 
 defineScreenshots('Location Permission and the picker', async ({ openApp, captureScreen, t }) => {
-  const page = await openApp({ user: await createUserWithoutHome() });
+  const page = await openApp({ user: await createUser({ homePoint: null }) });
   await page.getByText(t('location.title')).waitFor();
   await captureScreen(page, 'location');
 
@@ -33,7 +33,10 @@ defineScreenshots('Location Permission and the picker', async ({ openApp, captur
 
 for (const [status, location] of Object.entries(LOCATION_OPTIONS_BY_STATUS)) {
   defineScreenshots(`Location ${status}`, async ({ openApp, captureScreen, t }) => {
-    const page = await openApp({ user: await createUserWithoutHome(), device: { location } });
+    const page = await openApp({
+      user: await createUser({ homePoint: null }),
+      device: { location },
+    });
     await page.getByRole('button', { name: t('location.useCurrent') }).click();
     await page.getByText(t(`location.notices.${status}`)).waitFor();
     await captureScreen(page, `location-${status}`);

@@ -7,8 +7,12 @@ const REQUIRED_ACCURACY_METERS = 100;
 
 /** @returns {Promise<LocationStatus>} 'blocked' can be changed only in the system settings. */
 async function toLocationStatus(permission) {
+  // Checked first: with location services off, iOS reports the permission as denied.
+  if (!(await Location.hasServicesEnabledAsync())) {
+    return 'disabled';
+  }
   if (permission.granted) {
-    return (await Location.hasServicesEnabledAsync()) ? 'granted' : 'disabled';
+    return 'granted';
   }
   return permission.canAskAgain ? permission.status : 'blocked';
 }

@@ -6,8 +6,6 @@ import { roundPoint } from './geo';
  * @property {string} status The location service's status, or 'unavailable' without a fix in time.
  */
 
-export const POSITION_QUERY_KEY = ['position'];
-
 const UNAVAILABLE_POSITION = { status: 'unavailable', point: null };
 
 /**

@@ -3,7 +3,7 @@ import { useColorScheme } from 'react-native';
 
 const PALETTES = {
   light: { land: '#E6EBEF', street: '#FFFFFF', park: '#CBE8D0', water: '#B9DAF4', sand: '#F4EDDA' },
-  dark: { land: '#151D2A', street: '#263246', park: '#173428', water: '#0D2843', sand: '#262B30' },
+  dark: { land: '#0F1621', street: '#212C3D', park: '#173428', water: '#0D2843', sand: '#262B30' },
 };
 
 const PATTERN_SIZE = 720;

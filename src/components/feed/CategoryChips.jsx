@@ -1,11 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { CATEGORIES, CATEGORY_STYLES } from '../../constants/categories';
 import { Chip } from '../ui/Chip';
 
-/** A null `value` selects "All". The chips wrap, except inside a horizontal ScrollView. */
-export function CategoryChips({ value, onChange }) {
+/** A null `value` selects "All". */
+export function CategoryChips({ categories = CATEGORIES, value, onChange }) {
   const { t } = useTranslation();
 
   return (
@@ -19,7 +20,7 @@ export function CategoryChips({ value, onChange }) {
         isSelected={value === null}
         onPress={() => onChange(null)}
       />
-      {CATEGORIES.map((category) => (
+      {categories.map((category) => (
         <Chip
           key={category}
           {...CATEGORY_STYLES[category]}
@@ -29,5 +30,25 @@ export function CategoryChips({ value, onChange }) {
         />
       ))}
     </View>
+  );
+}
+
+function getCategoriesStartingWith(category) {
+  return category ? [category, ...CATEGORIES.filter((other) => other !== category)] : CATEGORIES;
+}
+
+/** One scrolling row. The category that is selected on mount comes first, where it is in view. */
+export function CategoryChipRow({ value, onChange }) {
+  const [categories] = useState(() => getCategoriesStartingWith(value));
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="px-4"
+    >
+      <CategoryChips categories={categories} value={value} onChange={onChange} />
+    </ScrollView>
   );
 }

@@ -1,6 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useFeedFilters } from '../../hooks/feed/useFeedFilters';
 import { useIsCompactLayout } from '../../hooks/feed/useIsCompactLayout';
@@ -8,13 +9,14 @@ import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { CategoryChips } from './CategoryChips';
+import { CategoryChipRow, CategoryChips } from './CategoryChips';
 import { RadiusSelector } from './RadiusSelector';
 
 /** The compact layout moves the filters into a sheet, and shows `compactAccessory` by its button. */
 export function FeedFilters({ compactAccessory }) {
   const { radiusKm, setRadiusKm, category, setCategory } = useFeedFilters();
   const isCompact = useIsCompactLayout();
+  const isFocused = useIsFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -29,14 +31,8 @@ export function FeedFilters({ compactAccessory }) {
           <View className="px-4">
             <RadiusSelector value={radiusKm} onChange={setRadiusKm} />
           </View>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="px-4"
-          >
-            <CategoryChips value={category} onChange={setCategory} />
-          </ScrollView>
+          {/* Remounts on focus, because the other tab may have changed the category. */}
+          <CategoryChipRow key={isFocused} value={category} onChange={setCategory} />
         </>
       )}
       {isSheetOpen && <FiltersSheet onClose={() => setIsSheetOpen(false)} />}

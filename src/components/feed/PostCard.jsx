@@ -15,10 +15,12 @@ import { UserText } from '../ui/UserText';
 export function PostCard({ post }) {
   return (
     <Card onPress={() => router.navigate(`/posts/${post.id}`)} className="gap-2.5">
-      <View className="flex-row flex-wrap items-center gap-1.5">
-        <CategoryTag category={post.category} />
-        <NeededByTag neededBy={post.neededBy} />
-        <AppText variant="caption" color="muted" align="end" className="grow">
+      <View className="flex-row flex-wrap items-start gap-x-1.5">
+        <View className="min-w-[60%] flex-1 flex-row flex-wrap gap-1.5">
+          <CategoryTag category={post.category} />
+          <NeededByTag neededBy={post.neededBy} />
+        </View>
+        <AppText variant="caption" color="muted" className="pt-[5px]">
           {formatRelativeTime(post.createdAt)}
         </AppText>
       </View>
@@ -30,7 +32,7 @@ export function PostCard({ post }) {
           </UserText>
         )}
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <AuthorSummary author={post.author} />
         <IconLabel icon="location" color="accent" weight="medium">
           {formatDistance(post.distanceKm)}
@@ -42,7 +44,7 @@ export function PostCard({ post }) {
 
 function AuthorSummary({ author }) {
   return (
-    <View className="max-w-full flex-row items-center gap-2">
+    <View className="min-w-[55%] flex-1 flex-row items-center gap-2">
       <Avatar user={author} size={30} />
       <UserText variant="label" align="start" numberOfLines={1} className="shrink">
         {author.displayName}

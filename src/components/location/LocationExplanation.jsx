@@ -18,7 +18,9 @@ export function LocationExplanation({ areDetailsShown }) {
   return (
     <View className="grow justify-center gap-4 pt-4">
       <OrbitIllustration icon="location" size={size} />
-      <Headline variant="display" title={t('location.title')} message={t('location.message')} />
+      <View className="max-w-xs self-center">
+        <Headline variant="display" title={t('location.title')} message={t('location.message')} />
+      </View>
       {areDetailsShown && (
         <View className="w-full max-w-xs gap-3 self-center pt-1">
           <InfoRow

@@ -10,7 +10,7 @@ export function MapButton({ isLoading = false, className, style, ...buttonProps 
   return (
     <View
       className={clsx(
-        'absolute h-11 w-11 items-center justify-center rounded-full bg-surface',
+        'absolute h-[46px] w-[46px] items-center justify-center rounded-full border border-border bg-surface',
         className,
       )}
       style={[SHADOWS.floating, style]}

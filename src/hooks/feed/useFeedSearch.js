@@ -2,18 +2,18 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { TEXT_LIMITS } from '../../constants/limits';
 import { normalizeText } from '../../utils/text';
 import { getLengthError } from '../../utils/validation';
 
 export const SEARCH_DEBOUNCE_MS = 300;
-const SEARCH_QUERY_LIMITS = { minLength: 0, maxLength: 100 };
 
 /** The state of the search field. `searchQuery` follows `text` after a pause, and is null if blank. */
 export function useFeedSearch() {
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState('');
   const [searchQuery, setSearchQuery] = useState(null);
-  const error = getLengthError(text, SEARCH_QUERY_LIMITS);
+  const error = getLengthError(text, TEXT_LIMITS.searchQuery);
 
   const closeSearch = useCallback(() => {
     setIsOpen(false);

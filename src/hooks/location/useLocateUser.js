@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { queryKeys } from '../../constants/queryKeys';
 import { useServices } from '../../providers/ServicesProvider';
-import { POSITION_QUERY_KEY, readPosition } from '../../utils/position';
+import { readPosition } from '../../utils/position';
 
 // Longer than the Feed's timeout, because the user asked for the position and sees the progress.
 export const LOCATE_TIMEOUT_MS = 10_000;
@@ -21,8 +22,8 @@ export function useLocateUser() {
     },
     onSuccess: async (position) => {
       // Closing the permission prompt starts a read with the shorter timeout.
-      await queryClient.cancelQueries({ queryKey: POSITION_QUERY_KEY });
-      queryClient.setQueryData(POSITION_QUERY_KEY, position);
+      await queryClient.cancelQueries({ queryKey: queryKeys.position });
+      queryClient.setQueryData(queryKeys.position, position);
     },
   });
 }

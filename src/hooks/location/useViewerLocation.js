@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { queryKeys } from '../../constants/queryKeys';
 import { useServices } from '../../providers/ServicesProvider';
 import { useSession } from '../../providers/SessionProvider';
 import { createPersistedMeta } from '../../storage/queryPersistence';
 import { estimateDistanceKm } from '../../utils/geo';
-import { POSITION_QUERY_KEY, readPosition } from '../../utils/position';
+import { readPosition } from '../../utils/position';
 import { useStoredState } from '../useStoredState';
 
 const POSITION_TIMEOUT_MS = 3000;
@@ -19,7 +20,7 @@ function usePosition() {
   const { locationService } = useServices();
 
   return useQuery({
-    queryKey: POSITION_QUERY_KEY,
+    queryKey: queryKeys.position,
     queryFn: async ({ client, queryKey }) => {
       const position = await readPosition(locationService, POSITION_TIMEOUT_MS);
       const previousPosition = client.getQueryData(queryKey);

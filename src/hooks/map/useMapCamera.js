@@ -6,12 +6,12 @@ import { getAreaAtZoomLevel, getAreaSpan, getZoomLevel } from '../../utils/geo';
 // Leaves room for a pin on the edge of the radius circle.
 const RADIUS_MARGIN_FACTOR = 1.12;
 
-/** A camera that fits `radiusKm` around `center`, and fits it again when either changes. */
-export function useMapCamera(center, radiusKm) {
+/** A camera that fits `radiusKm` around a point, and fits it again when either changes. */
+export function useMapCamera({ lat, lng }, radiusKm) {
   const { width } = useWindowDimensions();
   const fittedArea = useMemo(
-    () => ({ center, radiusKm: radiusKm * RADIUS_MARGIN_FACTOR }),
-    [center, radiusKm],
+    () => ({ center: { lat, lng }, radiusKm: radiusKm * RADIUS_MARGIN_FACTOR }),
+    [lat, lng, radiusKm],
   );
   const [override, setOverride] = useState(null);
   const [zoomLevel, setZoomLevel] = useState(() => getZoomLevel(getAreaSpan(fittedArea), width));

@@ -1,3 +1,5 @@
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
 import { FeedHeader } from '../../../components/feed/FeedHeader';
 import { FeedList } from '../../../components/feed/FeedList';
 import { Screen } from '../../../components/ui/Screen';
@@ -9,7 +11,9 @@ export default function FeedScreen() {
   return (
     <Screen>
       <FeedHeader search={search} />
-      <FeedList searchQuery={search.searchQuery} />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <FeedList searchQuery={search.searchQuery} />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
