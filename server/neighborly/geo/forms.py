@@ -23,6 +23,7 @@ class LocalityForm(forms.ModelForm):
         model = Locality
         fields = ["locality_type", "name_en", "name_he", "town_en", "town_he", "lat", "lng"]
         field_classes = {"lat": DegreesField, "lng": DegreesField}
+        error_messages = {"locality_type": {"invalid_choice": "Use town or neighborhood."}}
         help_texts = dict.fromkeys(NAME_FIELD_BY_TOWN_FIELD, "Needed only for a neighborhood.")
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:

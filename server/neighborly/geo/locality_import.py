@@ -1,6 +1,5 @@
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Any
 
 from django.db import transaction
 
@@ -9,7 +8,7 @@ from neighborly.geo.locality_csv import CsvRow, LocalityCsvError, read_csv_rows
 from neighborly.geo.models import Locality
 
 COLUMN_BY_FIELD = {"lat": "latitude", "lng": "longitude"}
-IDENTITY_FIELDS = ("locality_type", "lat", "lng", "name_en")
+INSERT_BATCH_SIZE = 1000
 # About 1 m. A spreadsheet drops the last digits of a longer number, which must not add a row.
 COORDINATE_DECIMAL_PLACES = 5
 
@@ -23,20 +22,23 @@ class ImportResult:
 @transaction.atomic
 def import_localities(path: Path) -> ImportResult:
     """Create or update a locality for each row. After a LocalityCsvError, nothing has changed."""
-    localities = [_validate_row(row) for row in read_csv_rows(path)]
+    localities = [_build_locality(row) for row in read_csv_rows(path)]
     if not localities:
         raise LocalityCsvError("the file has no rows below its header")
 
-    created_count = 0
-    for values in localities:
-        identity = {field: values[field] for field in IDENTITY_FIELDS}
-        _, is_created = Locality.objects.update_or_create(**identity, defaults=values)
-        created_count += is_created
+    previous_count = Locality.objects.count()
+    # A row conflicts with the stored locality that has the same type, point and English name.
+    Locality.objects.bulk_create(
+        localities,
+        batch_size=INSERT_BATCH_SIZE,
+        update_conflicts=True,
+        update_fields=["name_he", "town_en", "town_he"],
+    )
+    created_count = Locality.objects.count() - previous_count
     return ImportResult(row_count=len(localities), created_count=created_count)
 
 
-def _validate_row(row: CsvRow) -> dict[str, Any]:
-    """Return the row's values by model field."""
+def _build_locality(row: CsvRow) -> Locality:
     data = {field: row.values.get(_get_column(field), "") for field in LocalityForm.base_fields}
     form = LocalityForm({**data, "locality_type": data["locality_type"].lower()})
 
@@ -51,7 +53,7 @@ def _validate_row(row: CsvRow) -> dict[str, Any]:
     values = form.cleaned_data
     for field in ("lat", "lng"):
         values[field] = round(values[field], COORDINATE_DECIMAL_PLACES)
-    return values
+    return Locality(**values)
 
 
 def _get_column(field: str) -> str:
