@@ -1,5 +1,7 @@
 """Renders and sends mail. These functions wait for the SMTP server, so only tasks call them."""
 
+import logging
+from smtplib import SMTPRecipientsRefused
 from typing import Any
 
 from django.conf import settings
@@ -13,10 +15,13 @@ from neighborly.notifications.push import RetryOptions
 
 RETRY_BACKOFF_SECONDS = 30
 MAX_RETRY_COUNT = 6
+MIN_PERMANENT_SMTP_CODE = 500
+
+logger = logging.getLogger(__name__)
 
 
 class MailDeliveryError(Exception):
-    """The SMTP server was unreachable or refused the mail."""
+    """The SMTP server did not accept the mail, and a retry may succeed."""
 
 
 # The options of a Celery task that calls `send_mail_once`.
@@ -50,7 +55,7 @@ def build_user_mail(
 
 @transaction.atomic
 def send_mail_once(mail: EmailMessage, *, idempotency_key: str) -> None:
-    """Send `mail` unless `idempotency_key` was used. A failure leaves the key unused."""
+    """Send `mail` unless `idempotency_key` was used. MailDeliveryError leaves the key unused."""
     if not settings.IS_EMAIL_AVAILABLE:
         return
     _, is_created = SentMail.objects.get_or_create(idempotency_key=idempotency_key)
@@ -60,5 +65,14 @@ def send_mail_once(mail: EmailMessage, *, idempotency_key: str) -> None:
     try:
         mail.send()
     except OSError as error:
+        if _is_permanent_refusal(error):
+            logger.warning("Mail %s was dropped: its recipients were refused", idempotency_key)
+            return
         # smtplib's messages quote the recipient, which must stay out of the logs.
         raise MailDeliveryError(f"mail {idempotency_key} failed: {type(error).__name__}") from None
+
+
+def _is_permanent_refusal(error: OSError) -> bool:
+    if not isinstance(error, SMTPRecipientsRefused):
+        return False
+    return all(code >= MIN_PERMANENT_SMTP_CODE for code, _ in error.recipients.values())

@@ -1,3 +1,4 @@
+# ruff: noqa: N802 (aiosmtpd names its hooks after the SMTP commands)
 from email import message_from_bytes, policy
 
 import pytest
@@ -16,8 +17,13 @@ class RecordingSmtpHandler:
     def __init__(self):
         self.envelopes = []
         self.remaining_failure_count = 0
+        self.recipient_reply = "250 OK"
 
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
+    async def handle_RCPT(self, server, session, envelope, address, options):
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
+
+    async def handle_DATA(self, server, session, envelope):
         if self.remaining_failure_count:
             self.remaining_failure_count -= 1
             return f"451 Mailbox {EMAIL} is busy"
@@ -74,3 +80,14 @@ def test_delivery_error_does_not_quote_the_recipient(smtp_handler, task_argument
 
     with pytest.raises(MailDeliveryError, match=r"^mail confirmation:1 failed: SMTPDataError$"):
         send_confirmation_mail(**task_arguments)
+
+
+@pytest.mark.parametrize(("reply", "expected_count"), [("450 Try later", 1), ("550 No mailbox", 0)])
+def test_only_a_temporary_refusal_is_retried(smtp_handler, task_arguments, reply, expected_count):
+    smtp_handler.recipient_reply = reply
+    send_confirmation_mail.delay(**task_arguments)
+    smtp_handler.recipient_reply = "250 OK"
+
+    send_confirmation_mail.delay(**task_arguments)
+
+    assert len(smtp_handler.envelopes) == expected_count

@@ -32,10 +32,10 @@ def confirm_email(request: HttpRequest) -> HttpResponse:
         return _render_invalid_link(request)
 
     context = {"email": address.email}
-    if request.method != "POST" and not address.is_confirmed:
-        return render(request, "web/email_confirm.html", context)
     if request.method == "POST":
         confirm_email_address(address)
+    elif not address.is_confirmed:
+        return render(request, "web/email_confirm.html", context)
     return render(request, "web/email_confirmed.html", context)
 
 
@@ -48,10 +48,10 @@ def unsubscribe_email(request: HttpRequest) -> HttpResponse:
     except BadSignature:
         return _render_invalid_link(request)
 
-    if address and request.method != "POST":
-        return render(request, "web/email_unsubscribe.html", {"email": address.email})
-    if address:
+    if address and request.method == "POST":
         remove_email_address(user=address.user)
+    elif address:
+        return render(request, "web/email_unsubscribe.html", {"email": address.email})
     return render(request, "web/email_unsubscribed.html")
 
 
