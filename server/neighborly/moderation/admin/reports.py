@@ -28,12 +28,11 @@ EXCERPT_LENGTH = 120
 class ReportAdmin(ReviewAdmin):
     list_display = [
         "format_excerpt",
-        "target_type",
+        "format_status",
         "reason",
         "reported_user",
         "format_report_count",
         "format_age",
-        "format_status",
     ]
     list_filter = ["status", "target_type"]
     list_select_related = ["reported_user"]
@@ -93,8 +92,8 @@ class ReportAdmin(ReviewAdmin):
 
     @admin.display(description="Reported text")
     def format_excerpt(self, report: Report) -> str:
-        excerpt = Truncator(" ".join(report.snapshot.split())).chars(EXCERPT_LENGTH)
-        return format_user_text(excerpt)
+        lines = [line for line in report.snapshot.splitlines() if line.strip()]
+        return format_user_text(Truncator("\n".join(lines)).chars(EXCERPT_LENGTH))
 
     @admin.display(description="Reported text")
     def format_snapshot(self, report: Report) -> str:

@@ -22,7 +22,6 @@ class OperatorRequest(HttpRequest):
 
 class ReadOnlyAdmin(admin.ModelAdmin):
     list_per_page = 50
-    show_full_result_count = False
     show_facets = admin.ShowFacets.NEVER
 
     def has_add_permission(self, request: HttpRequest) -> bool:

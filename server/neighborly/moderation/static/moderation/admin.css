@@ -37,6 +37,23 @@ html:root {
   display: none;
 }
 
+div.breadcrumbs a,
+#changelist-search a,
+.readonly a:any-link {
+  text-decoration: underline;
+}
+
+#changelist table#result_list thead th {
+  white-space: normal;
+}
+
+#content h1,
+#result_list a,
+.actionlist a {
+  unicode-bidi: plaintext;
+  text-align: left;
+}
+
 #content h1 {
   color: var(--text);
   font-weight: 700;
@@ -47,6 +64,7 @@ html:root {
   max-width: 60ch;
   overflow-wrap: anywhere;
   white-space: pre-line;
+  unicode-bidi: plaintext;
 }
 
 #result_list .user-text {
@@ -80,8 +98,11 @@ html:root {
 .decision-buttons {
   display: flex;
   flex-wrap: wrap;
-  gap: 12px;
-  margin-top: 20px;
+  gap: 8px;
+  position: sticky;
+  bottom: 0;
+  padding-block: 12px;
+  background: var(--surface);
 }
 
 .decision-buttons > * {
