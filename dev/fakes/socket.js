@@ -1,5 +1,5 @@
 /** The part of a socket.io-client Socket that the app uses, connected to an in-process `server`. */
-export function createFakeSocket(server, auth) {
+export function createFakeSocket(server) {
   const pendingRejections = new Set();
   let subscriptions = [];
   let handshakeTimer = null;
@@ -18,7 +18,7 @@ export function createFakeSocket(server, auth) {
     return new Promise((resolve, reject) => {
       pendingRejections.add(reject);
       setTimeout(() => reject(new Error('operation has timed out')), timeoutMs);
-      server.handleEvent({ event, payload, token: auth.token }, resolve);
+      server.handleEvent({ event, payload }, resolve);
     });
   }
 

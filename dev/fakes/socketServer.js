@@ -7,7 +7,7 @@ import { createFakeSocket } from './socket';
  * - `sendError`, an error body, refuses each `message:send`.
  * - `handshakeErrorCode` refuses each handshake.
  */
-export function createFakeSocketServer({ userId, ackDelayMs = 0 }) {
+export function createFakeSocketServer({ userId }) {
   const sockets = [];
   let isOffline = false;
 
@@ -35,15 +35,15 @@ export function createFakeSocketServer({ userId, ackDelayMs = 0 }) {
   }
 
   const server = {
-    ackDelayMs,
+    ackDelayMs: 0,
     sendError: null,
     handshakeErrorCode: null,
     unreadCount: 0,
     messages: [],
     receivedEvents: [],
 
-    createSocket(_url, { auth }) {
-      const socket = createFakeSocket(server, auth);
+    createSocket() {
+      const socket = createFakeSocket(server);
       sockets.push(socket);
       return socket;
     },

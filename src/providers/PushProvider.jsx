@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 
 import { useServices } from './ServicesProvider';
@@ -10,7 +10,8 @@ export function PushProvider({ children }) {
   const [registration, setRegistration] = useState({ status: null });
   const [isPermissionSuggested, setIsPermissionSuggested] = useState(false);
 
-  // The permission can change in the system settings while the app is in the background.
+  // The permission can change in the system settings while the app is in the background,
+  // and the platform issues a token only while online.
   useEffect(() => {
     function refreshRegistration() {
       if (focusManager.isFocused()) {
@@ -19,7 +20,10 @@ export function PushProvider({ children }) {
     }
 
     refreshRegistration();
-    return focusManager.subscribe(refreshRegistration);
+    const unsubscribeFunctions = [focusManager, onlineManager].map((manager) =>
+      manager.subscribe(refreshRegistration),
+    );
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }, [pushService]);
 
   const value = useMemo(

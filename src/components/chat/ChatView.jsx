@@ -33,6 +33,7 @@ export function ChatView({ conversation }) {
   // The keyboard covers the bottom inset. Everything above the footer shrinks to make room for it.
   return (
     <KeyboardAvoidingView
+      testID="chat-keyboard-view"
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={{ flex: 1 }}

@@ -16,6 +16,10 @@ const VISIBLE_CONTENT_POSITION = {
   autoscrollToBottomThreshold: END_THRESHOLD_RATIO,
 };
 
+// FlashList starts from an estimated offset, which only a scroll event corrects. This padding makes
+// a short list scrollable too; without it, FlashList misjudges which rows are on screen.
+const CONTENT_STYLE = { paddingBottom: 4 };
+
 export function MessageList({
   listRef,
   conversation,
@@ -57,6 +61,7 @@ export function MessageList({
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={<HistoryHeader {...olderMessages} />}
         onStartReached={olderMessages.loadPage}
         onViewableItemsChanged={handleViewableItemsChanged}

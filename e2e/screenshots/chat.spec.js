@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+
+import { callApi, createNeighbor } from '../support/api';
+import {
+  createNumberedTexts,
+  emitEvents,
+  getChatPath,
+  scrollMessageList,
+  sendMessages,
+  submitMessage,
+} from '../support/chat';
+import { defineScreenshots, failRequests, stallRequests } from '../support/screenshots';
+import { CHAT_CONTENT, createActiveChat, createFreshOffer } from './chatScenario';
+
+const TYPING_INTERVAL_MS = 1000;
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+defineScreenshots('Chat from offer to rating', async ({ openApp, captureScreen, t, language }) => {
+  const content = CHAT_CONTENT[language];
+  const { requester, helper, post, conversation } = await createActiveChat(content);
+  const page = await openApp({ user: requester, path: getChatPath(conversation) });
+  await submitMessage(page, content.thanks, t('chat.composer.send'));
+  const typingTimer = setInterval(
+    () => emitEvents(helper, 'typing', [{ conversationId: conversation.id }]),
+    TYPING_INTERVAL_MS,
+  );
+  await page.getByText(t('chat.presence.typing')).waitFor();
+  await captureScreen(page, 'chat');
+  clearInterval(typingTimer);
+
+  await callApi(requester, 'PUT', `/posts/${post.id}/helper`, { helperId: helper.id });
+  await pressButton(page, t('chat.actions.openMenu'));
+  await captureScreen(page, 'chat-menu');
+  await pressButton(page, t('chat.actions.startReportMode'));
+  await captureScreen(page, 'chat-report-message');
+  await pressButton(page, t('actions.cancel'));
+
+  await page.context().setOffline(true);
+  await submitMessage(page, content.unsentText, t('chat.composer.send'));
+  await captureScreen(page, 'chat-offline');
+  await page.context().setOffline(false);
+
+  await callApi(helper, 'POST', `/posts/${post.id}/complete`);
+  await page.getByRole('button', { name: t('chat.actions.rate'), exact: true }).waitFor();
+  await captureScreen(page, 'chat-done');
+});
+
+defineScreenshots('Chat of a helper', async ({ openApp, captureScreen, t, language }) => {
+  const { requester, helper: otherHelper, post } = await createFreshOffer(CHAT_CONTENT[language]);
+  const page = await openApp({ user: await createNeighbor(requester), path: `/posts/${post.id}` });
+  await pressButton(page, t('postDetail.actions.offer'));
+  await page.getByText(t('pushSuggestion.title')).waitFor();
+  await captureScreen(page, 'push-permission');
+  await pressButton(page, t('pushSuggestion.dismiss'));
+  await captureScreen(page, 'chat-fresh-offer');
+
+  await callApi(requester, 'PUT', `/posts/${post.id}/helper`, { helperId: otherHelper.id });
+  await page
+    .getByText(t('chat.events.other_helper_assigned'))
+    .first()
+    .waitFor({ state: 'attached' });
+  await captureScreen(page, 'chat-other-helper');
+
+  await callApi(requester, 'DELETE', `/posts/${post.id}`);
+  await page.getByRole('button', { name: t('postStatus.removed') }).waitFor();
+  await captureScreen(page, 'chat-post-removed');
+});
+
+defineScreenshots('Read-only chats', async ({ openApp, captureScreen, t, language }) => {
+  const content = CHAT_CONTENT[language];
+  const { requester, helper, conversation } = await createActiveChat(content);
+  const page = await openApp({ user: requester, path: getChatPath(conversation) });
+  await page.getByText(content.greeting).waitFor();
+  await page.context().setOffline(true);
+  await submitMessage(page, content.unsentText, t('chat.composer.send'));
+  await callApi(helper, 'PUT', `/me/blocks/${requester.id}`);
+  await page.context().setOffline(false);
+  await page.getByText(t('chat.deliveryStatus.failed')).waitFor();
+  await captureScreen(page, 'chat-failed-unavailable');
+  await pressButton(page, t('chat.actions.discard'));
+  await captureScreen(page, 'chat-discard');
+  await pressButton(page, t('chat.actions.confirmDiscard'));
+
+  await callApi(requester, 'PUT', `/me/blocks/${helper.id}`);
+  await page.reload();
+  await page.getByText(t('chat.readOnly.blocked')).waitFor();
+  await captureScreen(page, 'chat-blocked');
+
+  await callApi(helper, 'DELETE', '/me');
+  await page.reload();
+  await page.getByText(t('chat.readOnly.deleted')).waitFor();
+  await captureScreen(page, 'chat-former-neighbor');
+});
+
+defineScreenshots(
+  'Chat with the longest content',
+  async ({ openApp, captureScreen, t, language }) => {
+    const content = CHAT_CONTENT[language];
+    const { requester, helper, conversation } = await createFreshOffer({
+      ...content,
+      helperName: content.longName,
+      title: content.longTitle,
+    });
+    const longUrl = `https://maps.example.org/${'florentin'.repeat(8)}`;
+    await sendMessages(helper, conversation, [
+      ...createNumberedTexts(content.greeting, 15),
+      longUrl,
+    ]);
+    const page = await openApp({ user: requester, path: '/inbox' });
+    await page.getByText(longUrl).waitFor();
+    await captureScreen(page, 'inbox-longest');
+
+    await page.getByText(longUrl).click();
+    await page.getByRole('textbox').fill(content.greeting.repeat(50));
+    await captureScreen(page, 'chat-longest');
+
+    await page.getByRole('textbox').fill(content.thanks);
+    await scrollMessageList(page, -500);
+    await page.getByRole('button', { name: t('chat.actions.scrollToLatest') }).waitFor();
+    await sendMessages(helper, conversation, content.answers);
+    await captureScreen(page, 'chat-new-messages');
+  },
+);
+
+defineScreenshots('Chat that cannot load', async ({ openApp, captureScreen, t, language }) => {
+  const { requester, conversation } = await createFreshOffer(CHAT_CONTENT[language]);
+  const path = getChatPath(conversation);
+  const page = await openApp({ user: requester, path: getChatPath({ id: randomUUID() }) });
+  await page.getByText(t('chat.notFoundTitle')).waitFor();
+  await captureScreen(page, 'chat-not-found');
+
+  await stallRequests(page, `${path}/messages`);
+  await page.goto(path);
+  await page.getByRole('textbox').waitFor();
+  await captureScreen(page, 'chat-loading');
+
+  await failRequests(page, `${path}/messages`);
+  await page.reload();
+  await page.getByText(t('states.errorTitle')).waitFor();
+  await captureScreen(page, 'chat-error');
+});

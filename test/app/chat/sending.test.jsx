@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import {
+  createChatFixture,
+  flushUpdates,
+  getListedTexts,
+  pressButton,
+  runAndFlush,
+  submitMessage,
+} from '../../support/chat';
+import { buildCurrentUser, buildError } from '../../support/factories';
+import { getTexts } from '../../support/realtime';
+
+const HOUR_MS = 3_600_000;
+
+test('shows a sent message once, with the sent tick', async () => {
+  await createChatFixture().openApp();
+
+  await submitMessage('On my way');
+
+  expect(screen.getByLabelText(/^You: On my way/)).toHaveAccessibleName(/, sent$/);
+});
+
+test('shows "sending" offline and sends on reconnect', async () => {
+  const app = await createChatFixture().openApp();
+  await app.setOnline(false);
+  await submitMessage('On my way');
+  expect(screen.getByText('sending')).toBeOnTheScreen();
+
+  await app.setOnline(true);
+  await flushUpdates();
+
+  expect(screen.getByLabelText(/^You: On my way/)).toHaveAccessibleName(/, sent$/);
+});
+
+test('shows a queued message in a chat whose history was never loaded', async () => {
+  const app = await createChatFixture().openApp({ url: '/inbox' });
+  await app.setOnline(false);
+  await pressButton(/Avi M\./);
+
+  await submitMessage('On my way');
+
+  expect(screen.getByLabelText(/^You: On my way/)).toHaveAccessibleName(/, sending$/);
+});
+
+test('sends queued messages in order after a restart on the Feed', async () => {
+  const chat = createChatFixture();
+  const app = await chat.openApp();
+  const texts = ['first', 'second', 'third'];
+  await app.setOnline(false);
+  for (const text of texts) {
+    await submitMessage(text);
+  }
+  app.unmount();
+
+  await chat.openApp({ url: '/' });
+
+  expect(getTexts(chat.server.getPayloads('message:send'))).toEqual(texts);
+});
+
+test('keeps the server order when the clock is an hour fast for one message', async () => {
+  const chat = createChatFixture();
+  await chat.openApp();
+  jest.setSystemTime(Date.now() + HOUR_MS);
+  await submitMessage('Text 1');
+  jest.setSystemTime(Date.now() - HOUR_MS);
+
+  await chat.receiveMessage({ text: 'Text 2' });
+
+  expect(getListedTexts()).toEqual(['Text 1', 'Text 2']);
+});
+
+test('neither keeps nor sends a queued message after an offline sign-out', async () => {
+  const chat = createChatFixture();
+  const app = await chat.openApp();
+  await app.setOnline(false);
+  await submitMessage('Private text');
+  await runAndFlush(() => router.dismissTo('/profile'));
+  await pressButton('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: /Sign out/i }).at(-1));
+  await flushUpdates();
+  app.unmount();
+
+  await chat.openApp({ url: '/inbox', user: buildCurrentUser({ id: randomUUID() }) });
+
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(storedEntries)).not.toContain('Private text');
+  expect(screen.queryByText('Private text')).toBeNull();
+  expect(chat.server.getPayloads('message:send')).toEqual([]);
+});
+
+describe('a refused message', () => {
+  async function submitRefusedMessage() {
+    const chat = createChatFixture();
+    await chat.openApp();
+    chat.server.sendError = buildError('rate_limited', { retryAfterSeconds: 12 });
+    await submitMessage('On my way');
+    chat.server.sendError = null;
+  }
+
+  test('shows "failed, tap to retry" with the reason', async () => {
+    await submitRefusedMessage();
+
+    expect(screen.getByText('failed, tap to retry')).toBeOnTheScreen();
+    expect(screen.getByText(/Try again in 12 seconds/)).toBeOnTheScreen();
+  });
+
+  test('is sent on tap', async () => {
+    await submitRefusedMessage();
+
+    await pressButton(/failed, tap to retry/);
+
+    expect(screen.getByLabelText(/^You: On my way/)).toHaveAccessibleName(/, sent$/);
+  });
+
+  test('is discarded after a confirmation', async () => {
+    await submitRefusedMessage();
+
+    await pressButton('Discard');
+    await pressButton('Yes, discard');
+
+    expect(screen.queryByText('On my way')).toBeNull();
+  });
+
+  test('is marked in the Inbox', async () => {
+    await submitRefusedMessage();
+
+    await runAndFlush(() => router.dismissTo('/inbox'));
+
+    expect(screen.getByRole('button', { name: /Avi M\./ })).toHaveTextContent(/Not sent:On my way/);
+  });
+});
