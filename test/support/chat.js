@@ -58,6 +58,7 @@ export function getListedTexts() {
   return getListRows().flatMap((row) => row.message?.text || []);
 }
 
+/** FlashList knows its real offset only after a scroll event, which a device sends on mount. */
 export async function scrollMessageList(offsetY) {
   fireEvent.scroll(screen.getByTestId('message-list'), {
     nativeEvent: {

@@ -34,7 +34,7 @@ export function MessageList({
     [conversation, history, outboxEntries, isTyping],
   );
   const { viewedSequenceNumber, isAtEnd, handleViewableItemsChanged, handleScroll } =
-    useMessageViewport(listRef, rows);
+    useMessageViewport(rows);
   const { unseenCount } = useReadReceipt({ conversation, history, viewedSequenceNumber });
   const olderMessages = useOlderMessages(conversation.id, history);
 

@@ -1,21 +1,26 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 /** The distance from the end, as a fraction of the list's height, that counts as "at the end". */
 export const END_THRESHOLD_RATIO = 0.25;
 
-/** Tracks which of `rows` the FlashList in `listRef` has shown, and whether it is at its end. */
-export function useMessageViewport(listRef, rows) {
+function getLastSequenceNumber(rows) {
+  return rows.findLast((row) => row.message?.sequenceNumber)?.message.sequenceNumber ?? 0;
+}
+
+/** Tracks the latest message of `rows` that has been on screen, and whether the list is at its end. */
+export function useMessageViewport(rows) {
+  // An index, because FlashList reports no change when a message replaces the typing row.
+  const [lastViewableIndex, setLastViewableIndex] = useState(-1);
   const [viewedSequenceNumber, setViewedSequenceNumber] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
 
-  // FlashList compares indexes, so it does not report a message that replaces the typing row.
-  useEffect(() => {
-    listRef.current.recomputeViewableItems();
-  }, [listRef, rows]);
+  const viewableSequenceNumber = getLastSequenceNumber(rows.slice(0, lastViewableIndex + 1));
+  if (viewableSequenceNumber > viewedSequenceNumber) {
+    setViewedSequenceNumber(viewableSequenceNumber);
+  }
 
   function handleViewableItemsChanged({ viewableItems }) {
-    const sequenceNumbers = viewableItems.map(({ item }) => item?.message?.sequenceNumber ?? 0);
-    setViewedSequenceNumber((previousNumber) => Math.max(previousNumber, ...sequenceNumbers));
+    setLastViewableIndex(viewableItems.at(-1)?.index ?? -1);
   }
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {

@@ -128,6 +128,7 @@ describe('typing hint', () => {
   test('is shown until it expires', async () => {
     const chat = createChatFixture();
     await chat.openApp();
+    await scrollMessageList(0);
     await chat.emitEvent('typing', { conversationId: chat.conversation.id });
     expect(screen.getByText('typing…')).toBeOnTheScreen();
 
