@@ -1,8 +1,7 @@
 from django.db import Error as DatabaseError
 from django.db import connection
-from redis import RedisError
 
-from neighborly.core.redis_client import get_redis_client
+from neighborly.core.redis_client import is_redis_available
 
 
 def list_unavailable_dependencies() -> list[str]:
@@ -12,8 +11,6 @@ def list_unavailable_dependencies() -> list[str]:
             cursor.execute("SELECT 1")
     except DatabaseError:
         dependency_names.append("database")
-    try:
-        get_redis_client().ping()
-    except RedisError:
+    if not is_redis_available():
         dependency_names.append("redis")
     return dependency_names

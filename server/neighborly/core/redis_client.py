@@ -33,6 +33,15 @@ def apply_circuit_breaker() -> Iterator[None]:
         raise
 
 
+def is_redis_available() -> bool:
+    try:
+        with apply_circuit_breaker():
+            get_redis_client().ping()
+    except RedisError:
+        return False
+    return True
+
+
 @cache
 def _create_redis_client(redis_url: str) -> Redis:
     return Redis.from_url(redis_url, **settings.REDIS_OPTIONS)

@@ -1,6 +1,5 @@
 import pytest
 
-from neighborly.api.sockets.handlers import dispatch_event
 from neighborly.chat.presence import record_presence
 from neighborly.chat.selectors import get_unread_count
 from neighborly.chat.services.receipts import mark_all_delivered
@@ -11,7 +10,12 @@ from tests.factories.accounts import BlockFactory
 from tests.factories.chat import read_up_to
 from tests.support.api import create_api_client, get_error
 from tests.support.chat import fetch_conversation, get_last_message, get_rooms, list_message_types
-from tests.support.sockets import build_receipt_payload, build_send_payload, get_error_code
+from tests.support.sockets import (
+    build_receipt_payload,
+    build_send_payload,
+    dispatch_as,
+    get_error_code,
+)
 
 
 def test_offer_is_refused(post, other_client, create_block):
@@ -33,7 +37,7 @@ def test_messages_of_both_participants_are_refused(conversation, user, other_use
 
     for sender in (user, other_user):
         payload = build_send_payload(conversation)
-        assert get_error_code(dispatch_event(sender.id, "message:send", payload)) == "user_blocked"
+        assert get_error_code(dispatch_as(sender, "message:send", payload)) == "user_blocked"
 
 
 @pytest.mark.parametrize("event", ["typing", "message:delivered", "message:read"])
@@ -44,7 +48,7 @@ def test_typing_and_receipts_are_not_relayed(
     payload = build_receipt_payload(get_last_message(conversation))
 
     with run_on_commit():
-        assert dispatch_event(user.id, event, payload) == {"ok": True}
+        assert dispatch_as(user, event, payload) == {"ok": True}
 
     assert event_subscriber.read_events() == []
 
@@ -139,7 +143,7 @@ def test_rating_still_works(done_post, api_client, create_block):
 def test_unblocking_restores_the_conversation(conversation, user, create_block):
     create_block().delete()
 
-    assert dispatch_event(user.id, "message:send", build_send_payload(conversation))["ok"]
+    assert dispatch_as(user, "message:send", build_send_payload(conversation))["ok"]
 
 
 def test_block_of_a_third_user_has_no_effect(conversation, user, other_user, api_client):

@@ -2,12 +2,11 @@
 
 import pytest
 
-from neighborly.api.sockets.handlers import dispatch_event
 from neighborly.chat.services.receipts import mark_all_delivered
 from neighborly.core.pagination import PAGE_SIZE
 from tests.factories.chat import create_conversation, send_text
 from tests.support.chat import get_last_message
-from tests.support.sockets import build_receipt_payload, build_send_payload
+from tests.support.sockets import build_receipt_payload, build_send_payload, dispatch_as
 
 # Inside the test's transaction, an atomic block creates and releases a savepoint.
 SAVEPOINT_QUERY_COUNT = 2
@@ -50,7 +49,7 @@ def test_socket_event_query_count_is_constant(
     payload = build_send_payload(conversation) | build_receipt_payload(last_message)
 
     with django_assert_num_queries(expected_count):
-        assert dispatch_event(user.id, event, payload)["ok"]
+        assert dispatch_as(user, event, payload)["ok"]
 
 
 def test_connecting_with_nothing_undelivered_takes_one_query(user, django_assert_num_queries):

@@ -2,6 +2,8 @@ from uuid import uuid4
 
 import socketio
 
+from neighborly.api.sockets.authentication import Credentials
+from neighborly.api.sockets.handlers import dispatch_event
 from tests.support.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 
 
@@ -32,8 +34,14 @@ class SocketClient:
         self._client.emit(event, payload)
 
     def call_event(self, event, payload=None):
-        """Emit `event` and return its acknowledgement."""
-        return self._client.call(event, payload, timeout=WAIT_TIMEOUT_SECONDS)
+        """Emit `event` and return its acknowledgement, or raise DisconnectedError."""
+        # The library's own call() waits out its whole timeout after a disconnection.
+        results = []
+        self._client.emit(event, payload, callback=lambda result=None: results.append(result))
+        wait_until(lambda: results or self.list_payloads("disconnect"))
+        if not results:
+            raise socketio.exceptions.DisconnectedError(f"{event} was not acknowledged")
+        return results[0]
 
     def send_text(self, conversation, **fields):
         return self.call_event("message:send", build_send_payload(conversation, **fields))
@@ -47,6 +55,11 @@ class SocketClient:
 
     def _record_event(self, event, payload):
         self._events.append((event, payload))
+
+
+def dispatch_as(user, event, payload):
+    """Handle `event` in the test's own process. The token is read only during a Redis outage."""
+    return dispatch_event(Credentials(user_id=user.id, token_key=""), event, payload)
 
 
 def build_send_payload(conversation, **fields):

@@ -7,6 +7,7 @@ from rest_framework.authtoken.models import Token
 from neighborly.accounts.selectors import find_user_by_token
 from neighborly.api.sockets.serializers import HandshakeSerializer
 from neighborly.core.errors import NotAuthenticatedError
+from neighborly.core.redis_client import is_redis_available
 
 
 @dataclass(frozen=True, slots=True)
@@ -25,6 +26,12 @@ def authenticate_handshake(auth: Any) -> Credentials:
     if user is None:
         raise NotAuthenticatedError("auth.token is invalid")
     return Credentials(user_id=user.id, token_key=token_key)
+
+
+def require_unrevoked_token(credentials: Credentials) -> None:
+    """While Redis is up, a revocation closes the socket at once, so no query is needed."""
+    if not is_redis_available() and find_user_by_token(credentials.token_key) is None:
+        raise NotAuthenticatedError("auth.token has been revoked")
 
 
 def find_revoked_sids(credentials_by_sid: dict[str, Credentials]) -> list[str]:

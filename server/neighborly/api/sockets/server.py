@@ -21,12 +21,15 @@ from neighborly.chat.services.receipts import mark_all_delivered
 from neighborly.core.events import get_user_room
 
 TOKEN_CHECK_INTERVAL_SECONDS = 5
+# A larger frame closes its socket. A text that is merely too long gets an error acknowledgement.
+MAX_FRAME_BYTES = 256 * 1024
 
 logger = logging.getLogger(__name__)
 
 socket_server = socketio.AsyncServer(
     async_mode="asgi",
     transports=["websocket"],
+    max_http_buffer_size=MAX_FRAME_BYTES,
     cors_allowed_origins=settings.SOCKETIO_ALLOWED_ORIGINS,
     client_manager=RevokingRedisManager(settings.REDIS_URL, channel=settings.SOCKETIO_CHANNEL),
     # Handle one socket's events one at a time, or a burst of messages is stored out of order.
@@ -52,8 +55,7 @@ async def handle_connect(sid: str, environ: dict[str, Any], auth: Any) -> None:
 
 
 async def handle_event(event: Any, sid: str, payload: Any = None, *_: Any) -> Acknowledgement:
-    user_id = _credentials_by_sid[sid].user_id
-    return await run_in_thread_pool(dispatch_event, user_id, event, payload)
+    return await run_in_thread_pool(dispatch_event, _credentials_by_sid[sid], event, payload)
 
 
 def handle_disconnect(sid: str, reason: str) -> None:
