@@ -1,6 +1,7 @@
 """Installed apps, middleware, templates and languages."""
 
 INSTALLED_APPS = [
+    "neighborly.core",
     "neighborly.geo",
     "neighborly.accounts",
     "neighborly.notifications",

@@ -2,6 +2,7 @@ import logging
 from typing import Any
 
 from celery import Task
+from celery.canvas import Signature
 from django.db import transaction
 from kombu.exceptions import OperationalError
 from redis import RedisError
@@ -12,13 +13,18 @@ logger = logging.getLogger(__name__)
 
 
 def enqueue_on_commit(task: Task, *, countdown_seconds: int = 0, **kwargs: Any) -> None:
-    """Enqueue `task(**kwargs)` after the commit. The task is dropped if Redis is down."""
+    """Enqueue `task(**kwargs)`. Unlike with `enqueue_durably`, it is lost if Redis is down."""
+    publish_on_commit(task.signature(kwargs=kwargs, countdown=countdown_seconds))
 
-    def enqueue_task() -> None:
+
+def publish_on_commit(signature: Signature) -> None:
+    """A Redis outage is only logged, because the caller's write has already been committed."""
+
+    def publish_task() -> None:
         try:
             with apply_circuit_breaker():
-                task.apply_async(kwargs=kwargs, countdown=countdown_seconds)
+                signature.delay()
         except (OperationalError, RedisError):
-            logger.error("Task %s was dropped: redis is unavailable", task.name)
+            logger.error("Task %s was not enqueued: redis is unavailable", signature.task)
 
-    transaction.on_commit(enqueue_task, robust=True)
+    transaction.on_commit(publish_task, robust=True)

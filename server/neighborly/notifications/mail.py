@@ -6,7 +6,7 @@ from typing import Any
 
 from django.conf import settings
 from django.core.mail import EmailMessage, EmailMultiAlternatives
-from django.db import transaction
+from django.db import OperationalError, transaction
 from django.template.loader import render_to_string
 
 from neighborly.notifications.mail_tokens import build_unsubscribe_url
@@ -26,7 +26,7 @@ class MailDeliveryError(Exception):
 
 # The options of a Celery task that calls `send_mail_once`.
 MAIL_TASK_OPTIONS = RetryOptions(
-    autoretry_for=(MailDeliveryError,),
+    autoretry_for=(MailDeliveryError, OperationalError),
     retry_backoff=RETRY_BACKOFF_SECONDS,
     max_retries=MAX_RETRY_COUNT,
 )

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from typing import Any, Protocol, TypedDict
 
 from django.conf import settings
+from django.db import OperationalError
 from django.utils.module_loading import import_string
 
 from neighborly.accounts.models import User
@@ -29,7 +30,7 @@ class RetryOptions(TypedDict):
 
 # The options of a Celery task that calls `send_push`.
 PUSH_TASK_OPTIONS = RetryOptions(
-    autoretry_for=(PushGatewayError,),
+    autoretry_for=(PushGatewayError, OperationalError),
     retry_backoff=RETRY_BACKOFF_SECONDS,
     max_retries=MAX_RETRY_COUNT,
 )

@@ -8,7 +8,7 @@ from neighborly.accounts.guards import lock_active_user
 from neighborly.accounts.models import User
 from neighborly.core.errors import ServiceUnavailableError
 from neighborly.core.rate_limits import RateLimit, enforce_rate_limit
-from neighborly.core.task_queue import enqueue_on_commit
+from neighborly.core.tasks import enqueue_durably
 from neighborly.notifications.mail_tokens import hash_email
 from neighborly.notifications.models import EmailAddress
 from neighborly.notifications.selectors import find_confirmed_email_address
@@ -34,7 +34,7 @@ def set_email_address(*, user: User, email: str) -> EmailAddress:
     enforce_rate_limit(CONFIRMATION_LIMIT_PER_ADDRESS, hash_email(email))
     address = EmailAddress(user=user, email=email)
     address.save()
-    enqueue_on_commit(
+    enqueue_durably(
         send_confirmation_mail, user_id=user.id, idempotency_key=f"confirmation:{uuid4()}"
     )
     return address

@@ -1,45 +1,23 @@
-# ruff: noqa: N802 (aiosmtpd names its hooks after the SMTP commands)
 from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from neighborly.notifications.mail import MailDeliveryError
 from neighborly.notifications.models import EmailAddress
 from neighborly.notifications.tasks import send_confirmation_mail
 from tests.factories.notifications import EmailAddressFactory
-from tests.support.network import find_free_port
+from tests.support.smtp import run_smtp_server
 
 EMAIL = "dana@example.org"
 
 
-class RecordingSmtpHandler:
-    def __init__(self):
-        self.envelopes = []
-        self.remaining_failure_count = 0
-        self.recipient_reply = "250 OK"
-
-    async def handle_RCPT(self, server, session, envelope, address, options):
-        envelope.rcpt_tos.append(address)
-        return self.recipient_reply
-
-    async def handle_DATA(self, server, session, envelope):
-        if self.remaining_failure_count:
-            self.remaining_failure_count -= 1
-            return f"451 Mailbox {EMAIL} is busy"
-        self.envelopes.append(envelope)
-        return "250 OK"
-
-
 @pytest.fixture
 def smtp_handler(settings):
-    controller = Controller(RecordingSmtpHandler(), hostname="127.0.0.1", port=find_free_port())
-    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
-    settings.EMAIL_HOST = controller.hostname
-    settings.EMAIL_PORT = controller.port
-    controller.start()
-    yield controller.handler
-    controller.stop()
+    with run_smtp_server() as smtp_server:
+        settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+        settings.EMAIL_HOST = smtp_server.hostname
+        settings.EMAIL_PORT = smtp_server.port
+        yield smtp_server.handler
 
 
 @pytest.fixture

@@ -4,9 +4,17 @@ from rest_framework.authtoken.models import Token
 from rest_framework.test import APIClient
 
 
-def create_api_client(user):
+def get_token_key(user):
     token, _ = Token.objects.get_or_create(user=user)
-    return APIClient(headers={"Authorization": f"Token {token.key}"})
+    return token.key
+
+
+def build_auth_headers(user):
+    return {"Authorization": f"Token {get_token_key(user)}"}
+
+
+def create_api_client(user):
+    return APIClient(headers=build_auth_headers(user))
 
 
 def get_error(response):

@@ -3,6 +3,9 @@ from dataclasses import asdict
 from tests.factories.geo import TEL_AVIV
 
 
-def submit_post(client, *, point=TEL_AVIV, **fields):
-    body = {"category": "moving", "title": "Help carrying a sofa", "point": asdict(point)}
-    return client.post("/posts", {**body, **fields})
+def build_post_body(*, point=TEL_AVIV, **fields):
+    return {"category": "moving", "title": "Help carrying a sofa", "point": asdict(point), **fields}
+
+
+def submit_post(client, **fields):
+    return client.post("/posts", build_post_body(**fields))

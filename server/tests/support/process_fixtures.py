@@ -2,11 +2,13 @@
 
 from contextlib import ExitStack
 
+import httpx
 import pytest
-from rest_framework.authtoken.models import Token
 
+from tests.support.api import build_auth_headers, get_token_key
 from tests.support.processes import run_server, run_worker
 from tests.support.sockets import SocketClient
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -40,10 +42,22 @@ def connect_socket(exit_stack):
     """`connect_socket(server, user)` returns a SocketClient that is signed in as `user`."""
 
     def connect_user(server, user, **websocket_options):
-        token, _ = Token.objects.get_or_create(user=user)
         client = SocketClient(**websocket_options)
         exit_stack.callback(client.close)
-        client.connect(server.url, auth={"token": token.key})
+        client.connect(server.url, auth={"token": get_token_key(user)})
         return client
 
     return connect_user
+
+
+@pytest.fixture
+def create_http_client(exit_stack):
+    """`create_http_client(server, user)` returns an httpx.Client that is signed in as `user`."""
+
+    def create_user_client(server, user):
+        # Without keep-alive, no request can race with the server's closing of an idle connection.
+        headers = {**build_auth_headers(user), "Connection": "close"}
+        client = httpx.Client(base_url=server.url, headers=headers, timeout=WAIT_TIMEOUT_SECONDS)
+        return exit_stack.enter_context(client)
+
+    return create_user_client

@@ -6,7 +6,7 @@ from neighborly.accounts.guards import lock_users
 from neighborly.accounts.models import User
 from neighborly.core.errors import PermissionDeniedError
 from neighborly.core.rate_limits import RateLimit, enforce_rate_limit
-from neighborly.core.task_queue import enqueue_on_commit
+from neighborly.core.tasks import enqueue_durably
 from neighborly.moderation.models import Report, ReportStatus
 from neighborly.moderation.targets import get_report_target
 from neighborly.moderation.tasks import send_report_mail
@@ -41,5 +41,5 @@ def create_report(
         reason=reason,
         details=details,
     )
-    enqueue_on_commit(send_report_mail, report_id=report.id)
+    enqueue_durably(send_report_mail, report_id=report.id)
     return report, True
