@@ -7,6 +7,12 @@ const { withGoogleMapsKeyCheck } = require('./withGoogleMapsKeyCheck');
 
 const DEFAULT_APPLICATION_ID = 'org.neighborlyhelp.app';
 
+// The stores require an integer that grows with each release: 1.2.3 becomes 1002003.
+function getBuildNumber() {
+  const [major, minor, patch] = version.split('.').map(Number);
+  return major * 1_000_000 + minor * 1000 + patch;
+}
+
 function createPostLinkIntentFilter(linkHost) {
   return {
     action: 'VIEW',
@@ -37,12 +43,15 @@ function createAppConfig({ projectRoot, linkHost }) {
     },
     ios: {
       bundleIdentifier: process.env.IOS_BUNDLE_IDENTIFIER ?? DEFAULT_APPLICATION_ID,
+      buildNumber: String(getBuildNumber()),
       associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleAllowMixedLocalizations: true },
     },
     android: {
       package: process.env.ANDROID_PACKAGE ?? DEFAULT_APPLICATION_ID,
+      versionCode: getBuildNumber(),
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: getAssetPath('images/adaptive-icon-foreground.png'),
