@@ -21,7 +21,10 @@ module.exports = defineConfig({
     timezoneId: 'Asia/Jerusalem',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: ['--disable-gpu'],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
