@@ -23,6 +23,7 @@ test('posts on one point open as a list', async ({ openApp }) => {
   await page.getByRole('button', { name: post.title }).click();
 
   await expect(page).toHaveURL(`/posts/${post.id}`);
+  await expect(page.getByRole('heading', { name: post.title })).toBeVisible();
 });
 
 test('a cluster zooms in until its pins separate', async ({ openApp }) => {
