@@ -29,3 +29,8 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/* react-native-web ignores the thumbColor of a Switch that is on. */
+div:has(+ input[role='switch']) {
+  background-color: var(--color-white) !important;
+}
