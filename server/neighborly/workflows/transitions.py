@@ -5,7 +5,7 @@ from uuid import UUID
 
 from neighborly.chat.models import MessageType
 from neighborly.chat.selectors import list_unblocked_conversations
-from neighborly.chat.services.messages import add_status_event
+from neighborly.chat.services.messages import add_status_events
 from neighborly.core.events import emit_event_on_commit
 from neighborly.posts.models import Post, PostStatus
 
@@ -31,12 +31,13 @@ def apply_transition(post: Post, status: PostStatus, *, actor_id: UUID) -> None:
     post.save(update_fields=["status", "helper", "updated_at"])
 
     event_types = EVENT_TYPES_BY_STATUS[status]
+    message_types = {}
     for conversation in list_unblocked_conversations(post).select_for_update():
         if conversation.helper_id == post.helper_id:
-            message_type = event_types.for_assigned_helper
+            message_types[conversation] = event_types.for_assigned_helper
         else:
-            message_type = event_types.for_other_helpers
-        add_status_event(conversation, actor_id=actor_id, message_type=message_type)
+            message_types[conversation] = event_types.for_other_helpers
+    add_status_events(message_types, actor_id=actor_id)
     emit_post_updated(post)
 
 

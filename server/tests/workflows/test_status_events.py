@@ -1,6 +1,8 @@
+import pytest
+
 from neighborly.workflows.posts import edit_post
 from neighborly.workflows.status_changes import close_post, complete_post, unassign_helper
-from tests.factories.chat import send_text
+from tests.factories.chat import create_conversation, send_text
 from tests.support.api import create_api_client
 from tests.support.chat import fetch_conversation, get_last_message, get_rooms, read_single_event
 
@@ -86,3 +88,14 @@ def test_edit_emits_only_post_updated(post, conversation, user, event_subscriber
         edit_post(post_id=post.id, user=user, title="Help carrying a table")
 
     assert [event.name for event in event_subscriber.read_events()] == ["post:updated"]
+
+
+@pytest.mark.parametrize("offer_count", [1, 5])
+def test_status_change_has_a_constant_query_count(
+    post, user, django_assert_num_queries, offer_count
+):
+    for _ in range(offer_count):
+        create_conversation(post)
+
+    with django_assert_num_queries(12):
+        close_post(post_id=post.id, user=user)
