@@ -11,7 +11,11 @@ from tests.support.api import create_api_client
 from tests.support.events import EventSubscriber
 from tests.support.network import find_free_port
 
-pytest_plugins = ["tests.support.chat_fixtures", "tests.support.process_fixtures"]
+pytest_plugins = [
+    "tests.support.chat_fixtures",
+    "tests.support.deferred_fields",
+    "tests.support.process_fixtures",
+]
 
 
 @pytest.fixture(autouse=True)

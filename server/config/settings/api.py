@@ -4,11 +4,11 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = 64 * 1024
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 
 REST_FRAMEWORK = {
-    "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework.authentication.TokenAuthentication"],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["neighborly.api.authentication.CallerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_THROTTLE_CLASSES": ["neighborly.api.throttling.WriteRateThrottle"],
     "DEFAULT_PARSER_CLASSES": ["neighborly.api.parsers.SnakeCaseJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["neighborly.api.renderers.CamelCaseJSONRenderer"],
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "neighborly.api.errors.handle_api_exception",

@@ -6,6 +6,17 @@ from neighborly.accounts.models import Block, User
 from neighborly.core.errors import NotFoundError
 from neighborly.core.pagination import Cursor, Page, paginate_queryset
 
+# The ORM's cost grows with each selected column, and most requests read only these of a user.
+CALLER_FIELDS = ("display_name", "home_lat", "home_lng", "suspended_at", "deleted_at")
+PUBLIC_USER_FIELDS = (
+    "display_name",
+    "photo",
+    "rating_sum",
+    "rating_count",
+    "phone_verified_at",
+    "deleted_at",
+)
+
 
 def get_user(user_id: UUID) -> User:
     """Return an app user, deleted ones included. Operators are not visible to the app."""
@@ -15,10 +26,22 @@ def get_user(user_id: UUID) -> User:
         raise NotFoundError(f"user {user_id} does not exist") from None
 
 
+def get_own_profile(user_id: UUID) -> User:
+    return User.objects.select_related("locality").get(id=user_id)
+
+
 def find_user_by_token(token_key: str) -> User | None:
-    """Return the token's user, unless the account is deleted or suspended."""
-    user = User.objects.filter(auth_token__key=token_key).first()
-    return user if user and user.is_active else None
+    """Return the token's user with CALLER_FIELDS, unless the account is deleted or suspended."""
+    try:
+        user = User.objects.only(*CALLER_FIELDS).get(auth_token__key=token_key)
+    except User.DoesNotExist:
+        return None
+    return user if user.is_active else None
+
+
+def list_public_user_fields(relation: str) -> list[str]:
+    """Return the arguments of `only()` for a related user who is shown to other users."""
+    return [f"{relation}__{field_name}" for field_name in PUBLIC_USER_FIELDS]
 
 
 def has_blocked(*, blocker_id: UUID, blocked_id: UUID) -> bool:

@@ -8,13 +8,13 @@ from typing import Any
 from django.core.exceptions import RequestDataTooBig, SuspiciousOperation
 from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
-from djangorestframework_camel_case.util import camelize
 from redis import RedisError
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.serializers import as_serializer_error
 
 from neighborly.core import errors
+from neighborly.core.camel_case import camelize_keys
 
 logger = logging.getLogger(__name__)
 
@@ -53,7 +53,7 @@ def convert_exception(exception: BaseException | None) -> errors.DomainError:
 
 def serialize_error(error: errors.DomainError) -> dict[str, Any]:
     """Return the camelCase body of an error response or an error acknowledgement."""
-    return dict(camelize(error.to_dict()))
+    return dict(camelize_keys(error.to_dict()))
 
 
 def build_error_response(error: errors.DomainError) -> JsonResponse:
@@ -91,7 +91,8 @@ def _convert_validation_error(exception: exceptions.ValidationError) -> errors.D
         for field_name, detail in as_serializer_error(exception).items()
     }
     descriptions = [
-        f"{field_name} ({', '.join(codes)})" for field_name, codes in camelize(field_errors).items()
+        f"{field_name} ({', '.join(codes)})"
+        for field_name, codes in camelize_keys(field_errors).items()
     ]
     return errors.ValidationFailedError(
         f"invalid fields: {'; '.join(descriptions)}", field_errors=field_errors

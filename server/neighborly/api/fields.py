@@ -6,6 +6,7 @@ from typing import Any
 from rest_framework import serializers
 from rest_framework.fields import empty
 
+from neighborly.core.serializers import RowSerializer
 from neighborly.core.text import clean_text
 from neighborly.geo.points import MAX_LATITUDE, MAX_LONGITUDE, Point
 
@@ -38,7 +39,7 @@ class CoordinateField(serializers.FloatField):
         return degrees
 
 
-class CoordinatesSerializer(serializers.Serializer):
+class CoordinatesSerializer(RowSerializer):
     lat = CoordinateField(max_degrees=MAX_LATITUDE)
     lng = CoordinateField(max_degrees=MAX_LONGITUDE)
 

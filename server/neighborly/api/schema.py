@@ -1,12 +1,12 @@
 """Error responses and post-processing hooks of the OpenAPI schema."""
 
-import re
 from http import HTTPStatus
 from typing import Any
 
-from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from drf_spectacular.utils import OpenApiResponse
 from rest_framework import serializers
+
+from neighborly.core.camel_case import camelize_name
 
 ERROR_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/Error"}}}
 
@@ -43,16 +43,12 @@ def add_common_error_responses(result: dict[str, Any], **kwargs: Any) -> dict[st
 
 def camelize_parameters(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
     """Rename query and path parameters, which drf-spectacular's camel-case hook leaves as is."""
-    result["paths"] = {_camelize_name(path): item for path, item in result["paths"].items()}
+    result["paths"] = {camelize_name(path): item for path, item in result["paths"].items()}
     for operations in result["paths"].values():
         for operation in operations.values():
             for parameter in operation.get("parameters", []):
-                parameter["name"] = _camelize_name(parameter["name"])
+                parameter["name"] = camelize_name(parameter["name"])
     return result
-
-
-def _camelize_name(name: str) -> str:
-    return re.sub(camelize_re, underscore_to_camel, name)
 
 
 def _list_common_error_statuses(

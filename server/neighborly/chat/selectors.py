@@ -27,7 +27,7 @@ def get_conversation(
     conversations: QuerySet[Conversation], conversation_id: UUID, *, user_id: UUID
 ) -> Conversation:
     """Return one of `conversations`, or raise NotFoundError unless `user_id` is a participant."""
-    conversation = conversations.filter(id=conversation_id).first()
+    conversation = conversations.in_bulk([conversation_id]).get(conversation_id)
     if conversation is None or user_id not in conversation.participant_ids:
         raise NotFoundError(f"conversation {conversation_id} does not exist")
     return conversation

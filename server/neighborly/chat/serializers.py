@@ -1,12 +1,13 @@
 from typing import Any
 
-from djangorestframework_camel_case.util import camelize
 from rest_framework import serializers
 
 from neighborly.chat.models import Message, MessageType
+from neighborly.core.camel_case import camelize_keys
+from neighborly.core.serializers import RowSerializer, TimestampField, serialize_instance
 
 
-class MessageSerializer(serializers.Serializer):
+class MessageSerializer(RowSerializer):
     id = serializers.UUIDField()
     conversation_id = serializers.UUIDField()
     sender_id = serializers.UUIDField()
@@ -14,15 +15,11 @@ class MessageSerializer(serializers.Serializer):
     sequence_number = serializers.IntegerField()
     message_type = serializers.ChoiceField(MessageType.choices)
     text = serializers.CharField()
-    created_at = serializers.DateTimeField()
-    delivered_at = serializers.DateTimeField(allow_null=True)
-    read_at = serializers.DateTimeField(allow_null=True)
-
-
-# One instance serves every event, as a new one would copy all of its fields.
-_message_serializer = MessageSerializer()
+    created_at = TimestampField()
+    delivered_at = TimestampField(allow_null=True)
+    read_at = TimestampField(allow_null=True)
 
 
 def serialize_message(message: Message) -> dict[str, Any]:
     """Return `message` as the payload of a socket event or acknowledgement."""
-    return dict(camelize(_message_serializer.to_representation(message)))
+    return dict(camelize_keys(serialize_instance(MessageSerializer, message)))

@@ -57,6 +57,11 @@ def order_from_cursor(
     return ordered_rows.filter(is_older | is_tied)
 
 
+def load_in_order(queryset: QuerySet[ModelT], row_ids: Sequence[UUID]) -> list[ModelT]:
+    rows_by_id = queryset.in_bulk(row_ids)
+    return [rows_by_id[row_id] for row_id in row_ids]
+
+
 def build_page(rows: Sequence[ModelT], *, timestamp_field: str = "created_at") -> Page[ModelT]:
     """Build a page from up to PAGE_SIZE + 1 `rows`; the extra row shows that a next page exists."""
     if len(rows) <= PAGE_SIZE:

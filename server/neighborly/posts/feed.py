@@ -12,9 +12,16 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from neighborly.accounts.selectors import get_blocked_user_ids
-from neighborly.core.pagination import PAGE_SIZE, Cursor, Page, build_page, order_from_cursor
+from neighborly.core.pagination import (
+    PAGE_SIZE,
+    Cursor,
+    Page,
+    build_page,
+    load_in_order,
+    order_from_cursor,
+)
 from neighborly.core.text import split_words
-from neighborly.geo.expressions import build_bounding_box_filter, build_distance_km_expression
+from neighborly.geo.expressions import build_circle_filter
 from neighborly.geo.grid import list_grid_cell_ranges
 from neighborly.geo.points import Point
 from neighborly.posts.models import Post, PostStatus
@@ -45,21 +52,16 @@ class PinList:
 
 def get_feed_page(feed_filter: FeedFilter, *, cursor: Cursor | None = None) -> Page[Post]:
     post_ids = _find_newest_post_ids(feed_filter, cursor=cursor, limit=PAGE_SIZE + 1)
-    return build_page(_load_in_order(select_posts_for_display(), post_ids))
+    return build_page(load_in_order(select_posts_for_display(), post_ids))
 
 
 def list_pins(feed_filter: FeedFilter) -> PinList:
     post_ids = _find_newest_post_ids(feed_filter, cursor=None, limit=MAX_PIN_COUNT + 1)
     pin_rows = Post.objects.only("title", "category", "lat", "lng")
     return PinList(
-        results=_load_in_order(pin_rows, post_ids[:MAX_PIN_COUNT]),
+        results=load_in_order(pin_rows, post_ids[:MAX_PIN_COUNT]),
         is_truncated=len(post_ids) > MAX_PIN_COUNT,
     )
-
-
-def _load_in_order(posts: QuerySet[Post], post_ids: list[UUID]) -> list[Post]:
-    posts_by_id = posts.in_bulk(post_ids)
-    return [posts_by_id[post_id] for post_id in post_ids]
 
 
 def _find_newest_post_ids(
@@ -88,11 +90,10 @@ def _list_time_windows(newest_time: datetime) -> list[Q]:
 
 def _filter_posts(feed_filter: FeedFilter) -> QuerySet[Post]:
     center, radius_km = feed_filter.center, feed_filter.radius_km
-    posts = Post.objects.alias(distance_km=build_distance_km_expression(center)).filter(
+    posts = Post.objects.filter(
         _build_grid_cell_filter(center, radius_km),
-        build_bounding_box_filter(center, radius_km),
+        build_circle_filter(center, radius_km),
         status=PostStatus.OPEN,
-        distance_km__lte=radius_km,
     )
     if feed_filter.category:
         posts = posts.filter(category=feed_filter.category)

@@ -7,7 +7,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from neighborly.core.errors import NotFoundError, PostRemovedError
-from neighborly.posts.selectors import select_posts_for_display
+from neighborly.posts.models import Post
 
 PHONE_NUMBER_MASK = "•••"
 # Broader than a phone number parser, because a mistyped number identifies its owner too.
@@ -36,7 +36,7 @@ class PublicPost:
 
 def get_public_post(slug: str) -> PublicPost:
     """Return the post with the public `slug`, or raise NotFoundError or PostRemovedError."""
-    post = select_posts_for_display().filter(public_slug=slug).first()
+    post = Post.objects.select_related("author", "locality").filter(public_slug=slug).first()
     if post is None:
         raise NotFoundError("no post has this slug")
     if post.is_removed:

@@ -3,8 +3,26 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from neighborly.accounts.models import User
+from neighborly.accounts.selectors import list_public_user_fields
 from neighborly.core.errors import NotFoundError, PostRemovedError
 from neighborly.posts.models import Post, PostStatus
+
+DISPLAYED_FIELDS = (
+    "public_slug",
+    "category",
+    "title",
+    "body",
+    "needed_by",
+    "lat",
+    "lng",
+    "locality",
+    "status",
+    "helper",
+    "offer_count",
+    "created_at",
+    "updated_at",
+    "removed_at",
+)
 
 
 def get_post(posts: QuerySet[Post], post_id: UUID, *, include_removed: bool = False) -> Post:
@@ -20,7 +38,8 @@ def get_post(posts: QuerySet[Post], post_id: UUID, *, include_removed: bool = Fa
 
 def select_posts_for_display() -> QuerySet[Post]:
     """Return all posts, joined to the rows that a serialized post reads."""
-    return Post.objects.select_related("author", "locality")
+    posts = Post.objects.select_related("author", "locality")
+    return posts.only(*DISPLAYED_FIELDS, *list_public_user_fields("author"))
 
 
 def list_own_posts(*, author: User, status: str | None) -> QuerySet[Post]:

@@ -23,11 +23,11 @@ def create_rating(*, post_id: UUID, rater: User, stars: int, comment: str = "") 
     ratee_id = post.helper_id if rater.id == post.author_id else post.author_id
     # Lock before the insert: the foreign key's shared lock would deadlock the counter update.
     users = lock_users(rater.id, ratee_id)
-    require_active(users[rater.id])
+    rater, ratee = users[rater.id], users[ratee_id]
+    require_active(rater)
     if post.ratings.filter(rater=rater).exists():
         raise AlreadyRatedError(f"user {rater.id} has already rated post {post.id}")
 
-    ratee = users[ratee_id]
     ratee.rating_sum += stars
     ratee.rating_count += 1
     ratee.save(update_fields=["rating_sum", "rating_count"])

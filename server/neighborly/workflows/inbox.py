@@ -7,11 +7,14 @@ from uuid import UUID
 from django.db.models import Exists, OuterRef, QuerySet
 
 from neighborly.accounts.models import User
-from neighborly.chat.models import Conversation
+from neighborly.accounts.selectors import list_public_user_fields
+from neighborly.chat.models import Conversation, Role
 from neighborly.chat.presence import Presence, get_presence
 from neighborly.chat.selectors import get_conversation, list_inbox_ids, select_conversations
-from neighborly.core.pagination import Cursor, paginate_queryset
+from neighborly.core.pagination import Cursor, build_page, load_in_order
 from neighborly.ratings.models import Rating
+
+POST_SUMMARY_FIELDS = ("title", "category", "status", "helper", "offer_count", "removed_at")
 
 
 @dataclass(frozen=True)
@@ -41,8 +44,10 @@ def get_inbox_page(
     if post_id:
         conversations = conversations.filter(post_id=post_id)
     conversation_ids = list_inbox_ids(conversations, user_id=viewer.id, cursor=cursor)
-    rows = _build_inbox_queryset().filter(id__in=conversation_ids)
-    page = paginate_queryset(rows, cursor=None, timestamp_field="last_message_at")
+    rows = load_in_order(_build_inbox_queryset(), conversation_ids)
+    # A message can arrive between the two queries.
+    rows.sort(key=lambda conversation: conversation.last_message_at, reverse=True)
+    page = build_page(rows, timestamp_field="last_message_at")
     entries = [_build_entry(conversation, viewer) for conversation in page.results]
     return InboxPage(results=entries, next_cursor=page.next_cursor)
 
@@ -76,8 +81,17 @@ def _build_inbox_queryset() -> QuerySet[Conversation]:
     return (
         select_conversations()
         .select_related("post", "requester", "helper")
+        .only(*_list_inbox_fields())
         .annotate(
             has_requester_rated=Exists(ratings.filter(rater=OuterRef("requester_id"))),
             has_helper_rated=Exists(ratings.filter(rater=OuterRef("helper_id"))),
         )
     )
+
+
+def _list_inbox_fields() -> list[str]:
+    field_names = [field.name for field in Conversation._meta.get_fields() if field.concrete]
+    field_names += [f"post__{field_name}" for field_name in POST_SUMMARY_FIELDS]
+    for role in Role:
+        field_names += [*list_public_user_fields(role), f"{role}__last_seen_at"]
+    return field_names

@@ -2,6 +2,7 @@ import uuid
 from decimal import ROUND_HALF_UP, Decimal
 from typing import ClassVar
 
+from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
 from django.db import models
@@ -132,7 +133,7 @@ class User(AbstractBaseUser, PermissionsMixin):
 
     @property
     def photo_url(self) -> str | None:
-        return build_public_url(self.photo.url) if self.photo else None
+        return build_public_url(f"{settings.MEDIA_URL}{self.photo}") if self.photo else None
 
     @property
     def preferred_language(self) -> str:

@@ -7,6 +7,7 @@ from neighborly.api.users.serializers import PublicUserSerializer
 from neighborly.chat.models import MAX_SEQUENCE_NUMBER, MessageType
 from neighborly.chat.presence import Presence
 from neighborly.chat.serializers import MessageSerializer
+from neighborly.core.serializers import RowSerializer, TimestampField
 from neighborly.posts.models import Post, PostCategory, PostStatus
 
 
@@ -14,7 +15,7 @@ class ConversationQuerySerializer(PageQuerySerializer):
     post_id = serializers.UUIDField(required=False)
 
 
-class ConversationPostSerializer(serializers.Serializer):
+class ConversationPostSerializer(RowSerializer):
     id = serializers.UUIDField()
     title = serializers.SerializerMethodField(help_text="Empty once the post is removed.")
     category = serializers.ChoiceField(PostCategory.choices)
@@ -26,7 +27,7 @@ class ConversationPostSerializer(serializers.Serializer):
         return "" if post.is_removed else post.title
 
 
-class ConversationSerializer(serializers.Serializer):
+class ConversationSerializer(RowSerializer):
     id = serializers.UUIDField(source="conversation.id")
     post = ConversationPostSerializer(source="conversation.post")
     requester_id = serializers.UUIDField(source="conversation.requester_id")
@@ -37,7 +38,7 @@ class ConversationSerializer(serializers.Serializer):
     has_rated = serializers.BooleanField()
     can_send = serializers.BooleanField()
     is_blocked_by_me = serializers.BooleanField()
-    last_message_at = serializers.DateTimeField(source="conversation.last_message_at")
+    last_message_at = TimestampField(source="conversation.last_message_at")
     last_message_preview = serializers.CharField(source="conversation.last_message_preview")
     last_message_type = serializers.ChoiceField(
         MessageType.choices, source="conversation.last_message_type"

@@ -20,6 +20,7 @@ from neighborly.chat.selectors import (
     list_messages_after,
     list_messages_before,
 )
+from neighborly.core.serializers import serialize_instance
 from neighborly.workflows.inbox import get_inbox_entry, get_inbox_page
 
 
@@ -32,14 +33,14 @@ class ConversationListView(APIView):
     def get(self, request: AuthenticatedRequest) -> Response:
         query = validate_query(ConversationQuerySerializer, request)
         page = get_inbox_page(viewer=request.user, **query)
-        return Response(ConversationPageSerializer(page).data)
+        return Response(serialize_instance(ConversationPageSerializer, page))
 
 
 class ConversationView(APIView):
     @extend_schema(operation_id="getConversation", responses=ConversationSerializer)
     def get(self, request: AuthenticatedRequest, conversation_id: UUID) -> Response:
         entry = get_inbox_entry(viewer=request.user, conversation_id=conversation_id)
-        return Response(ConversationSerializer(entry).data)
+        return Response(serialize_instance(ConversationSerializer, entry))
 
 
 class UnreadCountView(APIView):
@@ -63,4 +64,4 @@ class MessageListView(APIView):
             page = list_messages_after(conversation, query["after_sequence_number"])
         else:
             page = list_messages_before(conversation, query.get("before_sequence_number"))
-        return Response(MessagePageSerializer(page).data)
+        return Response(serialize_instance(MessagePageSerializer, page))

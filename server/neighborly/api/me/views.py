@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from neighborly.accounts.images import convert_to_profile_jpeg
-from neighborly.accounts.selectors import list_users_blocked_by
+from neighborly.accounts.selectors import get_own_profile, list_users_blocked_by
 from neighborly.accounts.services.blocks import block_user, unblock_user
 from neighborly.accounts.services.photos import remove_photo, replace_photo
 from neighborly.accounts.services.profile import update_profile
@@ -25,7 +25,7 @@ from neighborly.workflows.accounts import delete_account
 class CurrentUserView(APIView):
     @extend_schema(operation_id="getCurrentUser", responses=CurrentUserSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
-        return Response(CurrentUserSerializer(request.user).data)
+        return Response(CurrentUserSerializer(get_own_profile(request.user.id)).data)
 
     @extend_schema(
         operation_id="updateCurrentUser", request=ProfileSerializer, responses=CurrentUserSerializer

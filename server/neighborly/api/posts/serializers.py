@@ -7,13 +7,14 @@ from rest_framework import serializers
 from neighborly.api.fields import PointSerializer
 from neighborly.api.pagination import PageSerializer
 from neighborly.api.users.serializers import PublicUserSerializer
+from neighborly.core.serializers import RowSerializer, TimestampField
 from neighborly.geo.points import calculate_distance_km
 from neighborly.posts.models import Post, PostCategory, PostStatus
 
 DISTANCE_DECIMAL_PLACES = 3
 
 
-class PostSerializer(serializers.Serializer):
+class PostSerializer(RowSerializer):
     id = serializers.UUIDField()
     author = PublicUserSerializer()
     category = serializers.ChoiceField(PostCategory.choices)
@@ -27,8 +28,8 @@ class PostSerializer(serializers.Serializer):
     public_slug = serializers.CharField()
     share_url = serializers.CharField()
     distance_km = serializers.SerializerMethodField()
-    created_at = serializers.DateTimeField()
-    updated_at = serializers.DateTimeField()
+    created_at = TimestampField()
+    updated_at = TimestampField()
 
     def get_distance_km(self, post: Post) -> float | None:
         viewer_point = self.context["viewer_point"]
@@ -56,7 +57,7 @@ class PostDetailPageSerializer(PageSerializer):
     results = PostDetailSerializer(many=True)
 
 
-class PinSerializer(serializers.Serializer):
+class PinSerializer(RowSerializer):
     id = serializers.UUIDField()
     title = serializers.CharField()
     category = serializers.ChoiceField(PostCategory.choices)

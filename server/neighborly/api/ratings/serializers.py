@@ -3,6 +3,7 @@ from rest_framework import serializers
 from neighborly.api.fields import TrimmedTextField
 from neighborly.api.pagination import PageSerializer
 from neighborly.api.users.serializers import PublicUserSerializer
+from neighborly.core.serializers import RowSerializer, TimestampField
 from neighborly.ratings.models import COMMENT_MAX_LENGTH, MAX_STARS, MIN_STARS
 
 
@@ -16,14 +17,14 @@ class CreateRatingSerializer(serializers.Serializer):
         return comment or ""
 
 
-class RatingSerializer(serializers.Serializer):
+class RatingSerializer(RowSerializer):
     id = serializers.UUIDField()
     rater = PublicUserSerializer()
     stars = serializers.IntegerField()
     comment = serializers.CharField(
         source="public_comment", help_text="Empty if omitted, or hidden by a moderator."
     )
-    created_at = serializers.DateTimeField()
+    created_at = TimestampField()
 
 
 class RatingPageSerializer(PageSerializer):

@@ -3,10 +3,11 @@ from rest_framework import serializers
 from neighborly.accounts.models import User
 from neighborly.accounts.selectors import has_blocked
 from neighborly.api.pagination import PageSerializer
+from neighborly.core.serializers import RowSerializer, TimestampField
 from neighborly.posts.selectors import count_helped_posts
 
 
-class PublicUserSerializer(serializers.Serializer):
+class PublicUserSerializer(RowSerializer):
     id = serializers.UUIDField()
     display_name = serializers.CharField()
     photo_url = serializers.CharField(allow_null=True)
@@ -21,7 +22,7 @@ class PublicUserPageSerializer(PageSerializer):
 
 
 class UserProfileSerializer(PublicUserSerializer):
-    created_at = serializers.DateTimeField()
+    created_at = TimestampField()
     helped_count = serializers.SerializerMethodField()
     is_blocked_by_me = serializers.SerializerMethodField()
 
