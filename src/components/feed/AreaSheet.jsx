@@ -38,6 +38,12 @@ export function AreaSheet({ onClose }) {
     setIsPickerOpen(true);
   }
 
+  // The sheet stays open, because iOS cannot dismiss it together with the picker above it.
+  function handleHomePointSaved() {
+    setPreferredSource('home');
+    setIsPickerOpen(false);
+  }
+
   return (
     <BottomSheet title={t('feed.area.title')} onClose={onClose}>
       <ListCard role="radiogroup" aria-label={t('feed.area.title')}>
@@ -66,10 +72,7 @@ export function AreaSheet({ onClose }) {
         onPress={openPicker}
       />
       {isPickerOpen && (
-        <HomePointPicker
-          onSaved={() => selectSource('home')}
-          onClose={() => setIsPickerOpen(false)}
-        />
+        <HomePointPicker onSaved={handleHomePointSaved} onClose={() => setIsPickerOpen(false)} />
       )}
     </BottomSheet>
   );

@@ -12,7 +12,7 @@ import { Icon } from '../ui/Icon';
 import { CategoryChipRow, CategoryChips } from './CategoryChips';
 import { RadiusSelector } from './RadiusSelector';
 
-/** The compact layout moves the filters into a sheet, and shows `compactAccessory` by its button. */
+/** The compact layout puts the filters in a sheet, and `compactAccessory` beside its button. */
 export function FeedFilters({ compactAccessory }) {
   const { radiusKm, setRadiusKm, category, setCategory } = useFeedFilters();
   const isCompact = useIsCompactLayout();

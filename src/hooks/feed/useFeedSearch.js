@@ -8,7 +8,7 @@ import { getLengthError } from '../../utils/validation';
 
 export const SEARCH_DEBOUNCE_MS = 300;
 
-/** The state of the search field. `searchQuery` follows `text` after a pause, and is null if blank. */
+/** The search field's state. `searchQuery` follows `text` after a pause, and is null if blank. */
 export function useFeedSearch() {
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState('');

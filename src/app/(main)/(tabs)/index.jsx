@@ -11,7 +11,7 @@ export default function FeedScreen() {
   return (
     <Screen>
       <FeedHeader search={search} />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView behavior="padding" enabled={search.isOpen} style={{ flex: 1 }}>
         <FeedList searchQuery={search.searchQuery} />
       </KeyboardAvoidingView>
     </Screen>
