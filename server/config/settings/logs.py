@@ -27,6 +27,9 @@ LOGGING = {
         "django.request": {"level": "CRITICAL"},
         # At INFO, httpx logs the SMS gateway URL: credentials, phone number and code.
         "httpx": {"level": "WARNING"},
+        # Without a level, these add a handler of their own, which repeats each line unredacted.
+        "engineio.server": {"level": "ERROR"},
+        "socketio.server": {"level": "ERROR"},
         # At INFO, uvicorn logs client addresses and query strings, which hold coordinates.
         "uvicorn.access": {"handlers": [], "propagate": False},
         "uvicorn.error": {"level": "WARNING"},
