@@ -2912,8 +2912,8 @@ components:
         distanceKm:
           type: number
           format: double
-          nullable: true
           readOnly: true
+          nullable: true
         createdAt:
           type: string
           format: date-time
@@ -3004,8 +3004,8 @@ components:
         distanceKm:
           type: number
           format: double
-          nullable: true
           readOnly: true
+          nullable: true
         createdAt:
           type: string
           format: date-time

@@ -1,3 +1,4 @@
+from contextlib import suppress
 from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
@@ -27,10 +28,11 @@ def get_conversation(
     conversations: QuerySet[Conversation], conversation_id: UUID, *, user_id: UUID
 ) -> Conversation:
     """Return one of `conversations`, or raise NotFoundError unless `user_id` is a participant."""
-    conversation = conversations.in_bulk([conversation_id]).get(conversation_id)
-    if conversation is None or user_id not in conversation.participant_ids:
-        raise NotFoundError(f"conversation {conversation_id} does not exist")
-    return conversation
+    with suppress(Conversation.DoesNotExist):
+        conversation = conversations.get(id=conversation_id)
+        if user_id in conversation.participant_ids:
+            return conversation
+    raise NotFoundError(f"conversation {conversation_id} does not exist")
 
 
 def list_inbox_ids(

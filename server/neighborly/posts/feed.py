@@ -25,7 +25,7 @@ from neighborly.geo.expressions import build_circle_filter
 from neighborly.geo.grid import list_grid_cell_ranges
 from neighborly.geo.points import Point
 from neighborly.posts.models import Post, PostStatus
-from neighborly.posts.selectors import select_posts_for_display
+from neighborly.posts.selectors import select_posts_for_display, set_distances
 
 RADIUS_CHOICES_KM = (1, 3, 5, 10)
 DEFAULT_RADIUS_KM = 3
@@ -52,7 +52,9 @@ class PinList:
 
 def get_feed_page(feed_filter: FeedFilter, *, cursor: Cursor | None = None) -> Page[Post]:
     post_ids = _find_newest_post_ids(feed_filter, cursor=cursor, limit=PAGE_SIZE + 1)
-    return build_page(load_in_order(select_posts_for_display(), post_ids))
+    posts = load_in_order(select_posts_for_display(), post_ids)
+    set_distances(posts, feed_filter.center)
+    return build_page(posts)
 
 
 def list_pins(feed_filter: FeedFilter) -> PinList:
@@ -69,10 +71,11 @@ def _find_newest_post_ids(
 ) -> list[UUID]:
     """Search ever older time windows, so that a dense area sorts only its recent posts."""
     matching_posts = order_from_cursor(_filter_posts(feed_filter), cursor=cursor)
+    matching_ids = matching_posts.values_list("id", flat=True)
     post_ids: list[UUID] = []
     for window in _list_time_windows(cursor.timestamp if cursor else timezone.now()):
         remaining_count = limit - len(post_ids)
-        post_ids += matching_posts.filter(window).values_list("id", flat=True)[:remaining_count]
+        post_ids += matching_ids.filter(window)[:remaining_count]
         if len(post_ids) == limit:
             break
     return post_ids

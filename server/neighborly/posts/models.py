@@ -71,6 +71,9 @@ class Post(models.Model):
     updated_at = models.DateTimeField(auto_now=True)
     removed_at = models.DateTimeField(null=True, blank=True)
 
+    # Not stored: `set_distances` measures it for one viewer.
+    distance_km: float | None = None
+
     class Meta:
         # Do not add an index on (status, created_at): MySQL prefers it to the two feed indexes,
         # and then scans every open post for a feed with few results.

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -5,8 +6,10 @@ from django.db.models import QuerySet
 from neighborly.accounts.models import User
 from neighborly.accounts.selectors import list_public_user_fields
 from neighborly.core.errors import NotFoundError, PostRemovedError
+from neighborly.geo.points import Point, calculate_distance_km
 from neighborly.posts.models import Post, PostStatus
 
+DISTANCE_DECIMAL_PLACES = 3
 DISPLAYED_FIELDS = (
     "public_slug",
     "category",
@@ -40,6 +43,14 @@ def select_posts_for_display() -> QuerySet[Post]:
     """Return all posts, joined to the rows that a serialized post reads."""
     posts = Post.objects.select_related("author", "locality")
     return posts.only(*DISPLAYED_FIELDS, *list_public_user_fields("author"))
+
+
+def set_distances(posts: Iterable[Post], viewer_point: Point | None) -> None:
+    if viewer_point is None:
+        return
+    for post in posts:
+        distance_km = calculate_distance_km(viewer_point, post.point)
+        post.distance_km = round(distance_km, DISTANCE_DECIMAL_PLACES)
 
 
 def list_own_posts(*, author: User, status: str | None) -> QuerySet[Post]:

@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from typing import Any
 from uuid import UUID
 
 from rest_framework.response import Response
@@ -7,15 +6,9 @@ from rest_framework.response import Response
 from neighborly.accounts.models import User
 from neighborly.api.posts.serializers import PostDetailSerializer
 from neighborly.api.requests import AuthenticatedRequest
-from neighborly.geo.points import Point
 from neighborly.posts.models import Post
-from neighborly.posts.selectors import get_post, select_posts_for_display
+from neighborly.posts.selectors import get_post, select_posts_for_display, set_distances
 from neighborly.workflows.selectors import annotate_viewer_state
-
-
-def build_viewer_context(viewer: User, point: Point | None = None) -> dict[str, Any]:
-    """Return the serializer context. Distances are from `point`, or else from the home point."""
-    return {"viewer": viewer, "viewer_point": point or viewer.home_point}
 
 
 def get_post_detail(post_id: UUID, *, viewer: User) -> Post:
@@ -27,5 +20,6 @@ def build_post_detail_response(
 ) -> Response:
     """Answer a write to a post with its current PostDetail."""
     post = get_post_detail(post_id, viewer=request.user)
-    serializer = PostDetailSerializer(post, context=build_viewer_context(request.user))
+    set_distances([post], request.user.home_point)
+    serializer = PostDetailSerializer(post, context={"viewer": request.user})
     return Response(serializer.data, status=status)

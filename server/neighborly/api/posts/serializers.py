@@ -1,4 +1,4 @@
-"""Responses. Their context holds `viewer` and `viewer_point`, which may be None."""
+"""Responses. The context of a PostDetail holds `viewer`."""
 
 from uuid import UUID
 
@@ -8,10 +8,7 @@ from neighborly.api.fields import PointSerializer
 from neighborly.api.pagination import PageSerializer
 from neighborly.api.users.serializers import PublicUserSerializer
 from neighborly.core.serializers import RowSerializer, TimestampField
-from neighborly.geo.points import calculate_distance_km
 from neighborly.posts.models import Post, PostCategory, PostStatus
-
-DISTANCE_DECIMAL_PLACES = 3
 
 
 class PostSerializer(RowSerializer):
@@ -27,15 +24,9 @@ class PostSerializer(RowSerializer):
     offer_count = serializers.IntegerField()
     public_slug = serializers.CharField()
     share_url = serializers.CharField()
-    distance_km = serializers.SerializerMethodField()
+    distance_km = serializers.FloatField(allow_null=True, read_only=True)
     created_at = TimestampField()
     updated_at = TimestampField()
-
-    def get_distance_km(self, post: Post) -> float | None:
-        viewer_point = self.context["viewer_point"]
-        if viewer_point is None:
-            return None
-        return round(calculate_distance_km(viewer_point, post.point), DISTANCE_DECIMAL_PLACES)
 
 
 class PostDetailSerializer(PostSerializer):

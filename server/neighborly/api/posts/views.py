@@ -18,7 +18,6 @@ from neighborly.api.posts.input_serializers import (
 )
 from neighborly.api.posts.responses import (
     build_post_detail_response,
-    build_viewer_context,
     get_post_detail,
 )
 from neighborly.api.posts.serializers import (
@@ -31,8 +30,9 @@ from neighborly.api.requests import AuthenticatedRequest, validate_body, validat
 from neighborly.api.schema import describe_errors
 from neighborly.core.errors import ValidationFailedError
 from neighborly.core.pagination import paginate_queryset
+from neighborly.core.serializers import serialize_instance
 from neighborly.posts.feed import FeedFilter, get_feed_page, list_pins
-from neighborly.posts.selectors import list_own_posts
+from neighborly.posts.selectors import list_own_posts, set_distances
 from neighborly.workflows.posts import edit_post, remove_post
 from neighborly.workflows.publishing import publish_post
 from neighborly.workflows.selectors import annotate_viewer_state
@@ -46,8 +46,7 @@ class PostListView(APIView):
         """List the open posts around `lat` and `lng`, or around the home point, newest first."""
         query = validate_query(FeedQuerySerializer, request)
         page = get_feed_page(_build_feed_filter(request.user, query), cursor=query.get("cursor"))
-        context = build_viewer_context(request.user, query["point"])
-        return Response(PostPageSerializer(page, context=context).data)
+        return Response(serialize_instance(PostPageSerializer, page))
 
     @extend_schema(
         operation_id="createPost",
@@ -72,7 +71,7 @@ class PinListView(APIView):
     def get(self, request: AuthenticatedRequest) -> Response:
         query = validate_query(FeedFilterQuerySerializer, request)
         pins = list_pins(_build_feed_filter(request.user, query))
-        return Response(PinListSerializer(pins).data)
+        return Response(serialize_instance(PinListSerializer, pins))
 
 
 class PostDetailView(APIView):
@@ -85,8 +84,8 @@ class PostDetailView(APIView):
         query = validate_query(ViewerPointQuerySerializer, request)
         post = get_post_detail(post_id, viewer=request.user)
         require_not_blocked(request.user.id, post.author_id)
-        context = build_viewer_context(request.user, query["point"])
-        return Response(PostDetailSerializer(post, context=context).data)
+        set_distances([post], query["point"] or request.user.home_point)
+        return Response(PostDetailSerializer(post, context={"viewer": request.user}).data)
 
     @extend_schema(
         operation_id="updatePost",
@@ -116,8 +115,8 @@ class OwnPostListView(APIView):
         page = paginate_queryset(
             annotate_viewer_state(posts, request.user), cursor=query.get("cursor")
         )
-        context = build_viewer_context(request.user)
-        return Response(PostDetailPageSerializer(page, context=context).data)
+        set_distances(page.results, request.user.home_point)
+        return Response(PostDetailPageSerializer(page, context={"viewer": request.user}).data)
 
 
 def _build_feed_filter(viewer: User, query: dict[str, Any]) -> FeedFilter:
