@@ -64,7 +64,7 @@ test('assigning a helper removes the post from the Feed', async ({ openApp }) =>
 
   await assignHelper(page);
   await getButton(page, 'Back').click();
-  await expect(page.getByRole('heading', { name: 'Your helper' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Chosen offer' })).toBeVisible();
   await getButton(page, 'Back').click();
 
   await expect(page.getByText('No requests nearby yet')).toBeVisible();

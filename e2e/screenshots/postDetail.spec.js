@@ -9,10 +9,8 @@ function repeatToLimit(text, { maxLength }) {
   return text.padEnd(maxLength, ` ${text}`);
 }
 
-defineScreenshots('post detail for a visitor', async (context) => {
-  const { openApp, captureScreen, t, language } = context;
-  const scenario = await createPostScenario(language);
-  const { author, helper, neighbor, postPath } = scenario;
+defineScreenshots('post detail for a visitor', async ({ openApp, captureScreen, t, language }) => {
+  const { helper, neighbor, postPath } = await createPostScenario(language);
   await callApi(helper, 'POST', `${postPath}/offers`);
   const page = await openApp({ user: neighbor, path: postPath });
   const offerButton = getButton(page, t('postDetail.actions.offer'));
@@ -31,9 +29,14 @@ defineScreenshots('post detail for a visitor', async (context) => {
   await offerButton.click();
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'post-detail-offer-limit');
+});
 
+defineScreenshots('unavailable post', async (context) => {
+  const { openApp, captureScreen, t, language } = context;
+  const scenario = await createPostScenario(language);
+  const { author, neighbor, postPath } = scenario;
   await assignScenarioHelper(scenario);
-  await page.reload();
+  const page = await openApp({ user: neighbor, path: postPath });
   await getButton(page, t('postDetail.actions.browse')).waitFor();
   await captureScreen(page, 'post-detail-not-open');
 
@@ -97,11 +100,11 @@ defineScreenshots('post with a helper', async ({ openApp, captureScreen, t, lang
   await getCard(page, helper.displayName).waitFor();
   await captureScreen(page, 'post-owner-in-progress');
 
-  await getButton(page, t('postDetail.actions.unassign')).click();
+  await getButton(page, t('chat.actions.unassignHelper')).click();
   await captureScreen(page, 'post-unassign-sheet');
   await getButton(page, t('actions.cancel')).click();
 
-  await getButton(page, t('postDetail.actions.complete')).click();
+  await getButton(page, t('chat.actions.completePost')).click();
   await captureScreen(page, 'post-complete-sheet');
   await getButton(page, t('completePost.confirm')).click();
   await getButton(page, t('rate.later')).click();

@@ -44,6 +44,7 @@ export async function publishPost(page) {
 
 /** Drags `card` toward the start of the layout, which reveals its swipe actions. */
 export async function swipeCard(page, card, language) {
+  await card.waitFor();
   await card.hover();
   const { x, y, width, height } = await card.boundingBox();
   const [startRatio, endRatio] = language === 'he' ? [0.1, 0.9] : [0.9, 0.1];

@@ -3,7 +3,7 @@ import { apiClient } from './client';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /**
- * @param {Schemas['Point']} [viewerPoint] The origin of `distanceKm`; by default, the home point.
+ * @param {Schemas['PointRequest']} [viewerPoint] The origin of `distanceKm`; by default, the home point.
  * @returns {Promise<Schemas['PostDetail']>}
  */
 export function getPost(postId, viewerPoint) {
@@ -21,7 +21,7 @@ export function listOwnPosts(status, cursor) {
 }
 
 /**
- * @param {Schemas['PostCreation']} fields
+ * @param {Schemas['PostCreationRequest']} fields
  * @returns {Promise<Schemas['PostDetail']>}
  */
 export function createPost(fields) {
@@ -29,7 +29,7 @@ export function createPost(fields) {
 }
 
 /**
- * @param {Schemas['PatchedPostChanges']} changes
+ * @param {Schemas['PatchedPostChangesRequest']} changes
  * @returns {Promise<Schemas['PostDetail']>}
  */
 export function updatePost(postId, changes) {

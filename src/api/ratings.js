@@ -3,7 +3,7 @@ import { apiClient } from './client';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /**
- * @param {Schemas['CreateRating']} rating
+ * @param {Schemas['CreateRatingRequest']} rating
  * @returns {Promise<Schemas['Rating']>}
  */
 export function createRating(postId, rating) {

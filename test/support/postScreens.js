@@ -1,23 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildCurrentUser, buildPost } from './factories';
+import { enterText, pressControl } from './interactions';
 import { advanceTime, renderApp } from './renderApp';
 
-// Covers an action sheet's dismissal and the requests that a press starts.
-const SETTLE_DURATION_MS = 200;
+const INITIAL_LOAD_DURATION_MS = 200;
 
 export function buildOwnPost(overrides) {
   return buildPost({ author: buildCurrentUser(), ...overrides });
-}
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(SETTLE_DURATION_MS);
-  await advanceTime(0);
-}
-
-export function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 /** Starts the app with `post` on the server, by default at its Post Detail. */
@@ -30,7 +18,7 @@ export async function renderPost(post, { mockResponses, ...options } = {}) {
     },
     ...options,
   });
-  await advanceTime(SETTLE_DURATION_MS);
+  await advanceTime(INITIAL_LOAD_DURATION_MS);
   return app;
 }
 
@@ -46,7 +34,7 @@ export function createWriteReply(api, post) {
 export async function renderFilledEditor(post, options) {
   const app = await renderPost(post, { url: '/posts/new', ...options });
   app.api.onPost('/posts').reply(201, post);
-  await pressControl('Moving', 'radio');
-  enterText('Title', post.title);
+  await pressControl('radio', 'Moving');
+  await enterText('Title', post.title);
   return app;
 }

@@ -11,13 +11,14 @@ import { IconButton } from '../ui/IconButton';
 import { Tag } from '../ui/Tag';
 import { UserText } from '../ui/UserText';
 
-export function MyPostCard({ post, onOpenMenu }) {
+export function MyPostCard({ post, isDisabled, onOpenMenu }) {
   const { t } = useTranslation();
 
   return (
     <Card hasPadding={false} className="flex-row items-center pe-1">
       <Pressable
         role="button"
+        disabled={isDisabled}
         onPress={() => router.navigate(`/posts/${post.id}`)}
         className="flex-1 flex-row items-center gap-3 py-4 ps-4 active:opacity-60"
       >

@@ -36,7 +36,9 @@ export function MyPostList({ status }) {
     // The key keeps a recycled list cell from showing another post as swiped open.
     return (
       <SwipeableRow key={post.id} actions={swipeActions}>
-        <MyPostCard post={post} onOpenMenu={() => setMenuPost(post)} />
+        {(isSwiped) => (
+          <MyPostCard post={post} isDisabled={isSwiped} onOpenMenu={() => setMenuPost(post)} />
+        )}
       </SwipeableRow>
     );
   }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { I18nManager, Pressable, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -5,8 +6,13 @@ import { useThemeColors } from '../../hooks/useThemeColors';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
-/** Reveals `actions` at the row's end. The row must offer them without a gesture too. */
+/**
+ * Reveals `actions` at the row's end. The row must offer them without a gesture too.
+ * `children(isSwiped)` renders the row, which ignores presses while it is swiped.
+ */
 export function SwipeableRow({ actions, children }) {
+  const [isSwiped, setIsSwiped] = useState(false);
+
   function renderActions(_progress, _translation, swipeable) {
     return (
       <View aria-hidden className="flex-row gap-1.5 ps-2">
@@ -24,16 +30,24 @@ export function SwipeableRow({ actions, children }) {
     );
   }
 
+  // The library stacks its transparent right panel over the left one. Outside iOS that panel
+  // receives the touches, so it needs a copy of the actions at the same position.
+  function renderTouchTargets(...args) {
+    return <View className="absolute inset-y-0 end-0 flex-row">{renderActions(...args)}</View>;
+  }
+
   // ReanimatedSwipeable's left and right are physical sides in either layout direction.
   return (
     <ReanimatedSwipeable
       renderLeftActions={I18nManager.isRTL ? renderActions : undefined}
-      renderRightActions={I18nManager.isRTL ? undefined : renderActions}
+      renderRightActions={I18nManager.isRTL ? renderTouchTargets : renderActions}
       overshootLeft={false}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
       containerStyle={{ overflow: 'visible' }}
     >
-      {children}
+      {children(isSwiped)}
     </ReanimatedSwipeable>
   );
 }

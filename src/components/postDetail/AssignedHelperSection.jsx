@@ -37,12 +37,13 @@ function TransitionActions({ conversation }) {
     <>
       <Button
         icon="checkmark"
-        label={t('postDetail.actions.complete')}
+        label={t('chat.actions.completePost')}
         onPress={() => setOpenSheetName('complete')}
       />
       <Button
-        variant="secondary"
-        label={t('postDetail.actions.unassign')}
+        isCompact
+        variant="text"
+        label={t('chat.actions.unassignHelper')}
         onPress={() => setOpenSheetName('unassign')}
       />
       {openSheetName === 'complete' && <CompletePostSheet {...sheetProps} />}

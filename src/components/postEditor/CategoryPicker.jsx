@@ -41,7 +41,7 @@ function CategoryTile({ category, isSelected, onPress }) {
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      className="min-h-[70px] min-w-[30%] grow items-center justify-center gap-0.5 rounded-field border-[1.5px] p-2 active:opacity-70"
+      className="min-h-[70px] min-w-[30%] grow items-center justify-center gap-0.5 rounded-field border-[1.5px] px-1 py-2 active:opacity-70"
       style={{
         backgroundColor: isSelected ? colors[`${tone}-soft`] : colors.surface,
         borderColor: isSelected ? colors[tone] : colors.border,

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { IconLabel } from '../ui/IconLabel';
 import { DiscardSheet } from './DiscardSheet';
 
 export function RestoredDraftBanner({ onDiscard }) {
@@ -10,12 +12,17 @@ export function RestoredDraftBanner({ onDiscard }) {
 
   return (
     <>
-      <Banner
-        icon="document-text"
-        tone="accent"
-        message={t('postEditor.draftRestored')}
-        action={{ label: t('postEditor.startOver'), onPress: () => setIsSheetOpen(true) }}
-      />
+      <View className="flex-row flex-wrap items-center justify-between rounded-field bg-accent-soft ps-4">
+        <IconLabel icon="document-text" color="accent">
+          {t('postEditor.draftRestored')}
+        </IconLabel>
+        <Button
+          isCompact
+          variant="text"
+          label={t('postEditor.startOver')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </View>
       {isSheetOpen && (
         <DiscardSheet
           title={t('postEditor.discard.draftTitle')}

@@ -2,14 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildError } from '../../support/factories';
+import { enterText, pressButton, pressControl } from '../../support/interactions';
 import { getRequests } from '../../support/mockApi';
-import {
-  buildOwnPost,
-  createWriteReply,
-  enterText,
-  pressControl,
-  renderPost,
-} from '../../support/postScreens';
+import { buildOwnPost, createWriteReply, renderPost } from '../../support/postScreens';
 
 const NEW_TITLE = 'Two hands to carry a bookcase';
 const post = buildOwnPost({ neededBy: '2020-01-01' });
@@ -18,13 +13,13 @@ const POST_PATH = `/posts/${post.id}`;
 async function renderEditor() {
   const app = await renderPost(post);
   app.api.onPatch(POST_PATH).reply(createWriteReply(app.api, { ...post, title: NEW_TITLE }));
-  await pressControl('Edit');
+  await pressButton('Edit');
   return app;
 }
 
 async function renderRetitledEditor() {
   const app = await renderEditor();
-  enterText('Title', NEW_TITLE);
+  await enterText('Title', NEW_TITLE);
   return app;
 }
 
@@ -35,7 +30,7 @@ function getChanges(app) {
 test('sends a changed title without the point or the past date', async () => {
   const app = await renderRetitledEditor();
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(getChanges(app)).toEqual([{ title: NEW_TITLE }]);
 });
@@ -43,9 +38,9 @@ test('sends a changed title without the point or the past date', async () => {
 test('sends null for a cleared date', async () => {
   const app = await renderEditor();
 
-  await pressControl(/^Needed by,/);
-  await pressControl('Any time', 'radio');
-  await pressControl('Save');
+  await pressButton(/^Needed by,/);
+  await pressControl('radio', 'Any time');
+  await pressButton('Save');
 
   expect(getChanges(app)).toEqual([{ neededBy: null }]);
 });
@@ -53,7 +48,7 @@ test('sends null for a cleared date', async () => {
 test('shows the saved post in Post Detail', async () => {
   const app = await renderRetitledEditor();
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(app.getPathname()).toBe(POST_PATH);
   expect(screen.getByRole('heading', { name: NEW_TITLE })).toBeOnTheScreen();
@@ -62,9 +57,9 @@ test('shows the saved post in Post Detail', async () => {
 test('closes after saving a point that the server fuzzes', async () => {
   const app = await renderEditor();
 
-  await pressControl(/^Where,/);
-  await pressControl('Near my home');
-  await pressControl('Save');
+  await pressButton(/^Where,/);
+  await pressButton('Near my home');
+  await pressButton('Save');
 
   expect(app.getPathname()).toBe(POST_PATH);
 });
@@ -73,7 +68,7 @@ test('shows a refusal and keeps the edits', async () => {
   const app = await renderRetitledEditor();
   app.api.onPatch(POST_PATH).reply(409, buildError('invalid_post_status'));
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(screen.getByText(/This request has just changed/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue(NEW_TITLE);
@@ -82,7 +77,7 @@ test('shows a refusal and keeps the edits', async () => {
 test('closes without a confirmation when nothing changed', async () => {
   const app = await renderEditor();
 
-  await pressControl('Close');
+  await pressButton('Close');
 
   expect(app.getPathname()).toBe(POST_PATH);
 });
@@ -91,7 +86,7 @@ test('keeps unsaved edits when a back action is not confirmed', async () => {
   await renderRetitledEditor();
 
   await act(async () => router.back());
-  await pressControl('Keep editing');
+  await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue(NEW_TITLE);
 });
@@ -105,8 +100,8 @@ test('prevents the native back swipe while edits are unsaved', async () => {
 test('discards unsaved edits after a confirmation', async () => {
   const app = await renderRetitledEditor();
 
-  await pressControl('Close');
-  await pressControl('Discard');
+  await pressButton('Close');
+  await pressButton('Discard');
 
   expect(app.getPathname()).toBe(POST_PATH);
   expect(getChanges(app)).toEqual([]);

@@ -3,14 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeLocationService } from '../../../dev/fakes/locationService';
 import { createFakePushService } from '../../../dev/fakes/pushService';
 import { buildError, HOME_POINT } from '../../support/factories';
+import { enterText, pressButton, pressControl } from '../../support/interactions';
 import { getRequests } from '../../support/mockApi';
-import {
-  buildOwnPost,
-  enterText,
-  pressControl,
-  renderFilledEditor,
-  renderPost,
-} from '../../support/postScreens';
+import { buildOwnPost, renderFilledEditor, renderPost } from '../../support/postScreens';
 import { advanceTime } from '../../support/renderApp';
 import { pressMap } from '../../support/StaticMapView';
 
@@ -18,19 +13,19 @@ const OTHER_POINT = { lat: 32.1, lng: 34.8 };
 const post = buildOwnPost();
 
 async function publishPost(app) {
-  await pressControl('Publish');
+  await pressButton('Publish');
   return getRequests(app.api, 'post', '/posts').at(-1)?.body;
 }
 
 async function selectLocation(optionName) {
-  await pressControl(/^Where,/);
-  await pressControl(optionName);
+  await pressButton(/^Where,/);
+  await pressButton(optionName);
 }
 
 describe('publishing', () => {
   test('sends the trimmed fields with the home point', async () => {
     const app = await renderFilledEditor(post);
-    enterText('Details', '  Second floor.\n');
+    await enterText('Details', '  Second floor.\n');
 
     expect(await publishPost(app)).toEqual({
       clientId: expect.any(String),
@@ -100,7 +95,7 @@ describe('publishing', () => {
     app.api.onPost('/posts').reply(409, buildError('open_post_limit'));
 
     await publishPost(app);
-    await pressControl('Go to My Posts');
+    await pressButton('Go to My Posts');
 
     expect(app.getPathname()).toBe('/my-posts');
   });
@@ -149,8 +144,8 @@ describe('needed by', () => {
     const app = await renderFilledEditor(post);
     jest.setSystemTime(new Date('2031-03-10T00:30'));
 
-    await pressControl(/^Needed by,/);
-    await pressControl(optionName, 'radio');
+    await pressButton(/^Needed by,/);
+    await pressControl('radio', optionName);
 
     expect(await publishPost(app)).toMatchObject({ neededBy });
   });
@@ -158,8 +153,8 @@ describe('needed by', () => {
   test('sends a date from the date picker', async () => {
     const app = await renderFilledEditor(post);
 
-    await pressControl(/^Needed by,/);
-    await pressControl('Pick a date', 'radio');
+    await pressButton(/^Needed by,/);
+    await pressControl('radio', 'Pick a date');
     fireEvent(screen.getByTestId('date-picker'), 'select', new Date('2099-05-20T00:00'));
 
     expect(await publishPost(app)).toMatchObject({ neededBy: '2099-05-20' });
@@ -191,7 +186,7 @@ describe('location', () => {
 
     await selectLocation('Pick on the map');
     await pressMap(OTHER_POINT);
-    await pressControl('Use this spot');
+    await pressButton('Use this spot');
 
     expect(await publishPost(app)).toMatchObject({ point: OTHER_POINT });
   });
@@ -203,7 +198,7 @@ describe('location', () => {
       new Promise((resolve) => setTimeout(resolve, positionDelayMs, OTHER_POINT));
 
     await selectLocation('Where I am now');
-    enterText('Details', 'Second floor.');
+    await enterText('Details', 'Second floor.');
     await advanceTime(2 * positionDelayMs);
 
     expect(await publishPost(app)).toMatchObject({ point: OTHER_POINT, body: 'Second floor.' });

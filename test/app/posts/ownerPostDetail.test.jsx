@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildConversation, buildError, buildPage, buildUser } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { getRequests } from '../../support/mockApi';
-import {
-  buildOwnPost,
-  createWriteReply,
-  pressControl,
-  renderPost,
-} from '../../support/postScreens';
+import { buildOwnPost, createWriteReply, renderPost } from '../../support/postScreens';
 
 const post = buildOwnPost({ offerCount: 2 });
 const POST_PATH = `/posts/${post.id}`;
@@ -59,8 +55,8 @@ test('closes the post after a confirmation', async () => {
   const { api } = await renderPost(post);
   api.onPost(`${POST_PATH}/close`).reply(createWriteReply(api, { ...post, status: 'closed' }));
 
-  await pressControl('Close');
-  await pressControl('Close request');
+  await pressButton('Close');
+  await pressButton('Close request');
 
   expect(screen.getByText('Closed')).toBeOnTheScreen();
 });
@@ -69,8 +65,8 @@ describe('deletion', () => {
   async function deletePost(status, body) {
     const app = await renderPost(post);
     app.api.onDelete(POST_PATH).reply(status, body);
-    await pressControl('Delete');
-    await pressControl('Delete request');
+    await pressButton('Delete');
+    await pressButton('Delete request');
     return app;
   }
 
@@ -95,8 +91,8 @@ describe('deletion', () => {
   test('sends nothing when it is not confirmed', async () => {
     const { api } = await renderPost(post);
 
-    await pressControl('Delete');
-    await pressControl('Keep it');
+    await pressButton('Delete');
+    await pressButton('Keep it');
 
     expect(getRequests(api, 'delete', POST_PATH)).toEqual([]);
   });
@@ -106,7 +102,7 @@ describe('offers', () => {
   test('opens the conversation of an offer', async () => {
     const app = await renderWithOffers(post);
 
-    await pressControl(/Noa S\./);
+    await pressButton(/Noa S\./);
 
     expect(app.getPathname()).toBe(`/conversations/${otherOffer.id}`);
   });
@@ -119,7 +115,7 @@ describe('offers', () => {
     await screen.findByText('Avi M.');
     api.onGet('/conversations').reply(200, buildPage([otherOffer]));
 
-    await pressControl('Show more offers');
+    await pressButton('Show more offers');
 
     expect(screen.getByText('Noa S.')).toBeOnTheScreen();
   });
@@ -135,7 +131,7 @@ describe('offers', () => {
 describe('transitions', () => {
   async function openAssignHelperSheet() {
     const app = await renderWithOffers(post, { url: `/conversations/${offer.id}` });
-    await pressControl('Choose as helper');
+    await pressButton('Choose as helper');
     return app;
   }
 
@@ -149,7 +145,7 @@ describe('transitions', () => {
     const { api } = await openAssignHelperSheet();
     api.onPut(`${POST_PATH}/helper`).reply(200, assignedPost);
 
-    await pressControl('Yes, choose');
+    await pressButton('Yes, choose');
 
     expect(getRequests(api, 'put', `${POST_PATH}/helper`)).toMatchObject([
       { body: { helperId: offer.helperId } },
@@ -160,8 +156,8 @@ describe('transitions', () => {
     const { api } = await renderWithOffers(assignedPost);
     api.onDelete(`${POST_PATH}/helper`).reply(createWriteReply(api, post));
 
-    await pressControl('Find another helper');
-    await pressControl('Reopen request');
+    await pressButton('Unassign helper');
+    await pressButton('Reopen request');
 
     expect(screen.getByText('Open')).toBeOnTheScreen();
   });
@@ -171,8 +167,8 @@ describe('transitions', () => {
     api.onPost(`${POST_PATH}/complete`).reply(200, { ...assignedPost, status: 'done' });
     api.onGet(`/conversations/${offer.id}`).reply(() => new Promise(() => {}));
 
-    await pressControl('Mark done');
-    await pressControl('Yes, it’s done');
+    await pressButton('Mark done');
+    await pressButton('Yes, it’s done');
 
     expect(screen.getByRole('button', { name: 'Send rating' })).toBeOnTheScreen();
   });

@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildError } from '../../support/factories';
+import { enterText, pressButton } from '../../support/interactions';
 import { getRequests } from '../../support/mockApi';
-import {
-  buildOwnPost,
-  enterText,
-  pressControl,
-  renderFilledEditor,
-  renderPost,
-} from '../../support/postScreens';
+import { buildOwnPost, renderFilledEditor, renderPost } from '../../support/postScreens';
 
 const NEW_TITLE = 'Water my plants next week';
 const post = buildOwnPost();
@@ -28,7 +23,7 @@ describe('draft', () => {
 
   test('is removed after publishing', async () => {
     const app = await renderFilledEditor(post);
-    await pressControl('Publish');
+    await pressButton('Publish');
 
     await restartEditor(app);
 
@@ -38,8 +33,8 @@ describe('draft', () => {
   test('is cleared by Start over after a confirmation', async () => {
     await restartEditor(await renderFilledEditor(post));
 
-    await pressControl('Start over');
-    await pressControl('Discard');
+    await pressButton('Start over');
+    await pressButton('Discard');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
   });
@@ -49,7 +44,7 @@ describe('retry after a lost response', () => {
   async function renderLostResponse(storedOverrides) {
     const app = await renderFilledEditor(post);
     app.api.onPost('/posts').timeout();
-    await pressControl('Publish');
+    await pressButton('Publish');
     const createdAt = new Date().toISOString();
     app.api.onPost('/posts').reply(200, { ...post, createdAt, ...storedOverrides });
     app.api.onPatch(`/posts/${post.id}`).reply(200, post);
@@ -70,7 +65,7 @@ describe('retry after a lost response', () => {
 
     const restartedApp = await restartEditor(app);
     restartedApp.api.onPost('/posts').reply(200, post);
-    await pressControl('Publish');
+    await pressButton('Publish');
 
     expect(getClientIds(restartedApp)).toEqual([clientId]);
   });
@@ -78,8 +73,8 @@ describe('retry after a lost response', () => {
   test('applies changed text to the stored post', async () => {
     const app = await renderLostResponse();
 
-    enterText('Title', NEW_TITLE);
-    await pressControl('Publish');
+    await enterText('Title', NEW_TITLE);
+    await pressButton('Publish');
 
     expect(new Set(getClientIds(app)).size).toBe(1);
     expect(getUpdates(app)).toMatchObject([{ title: NEW_TITLE }]);
@@ -92,8 +87,8 @@ describe('retry after a lost response', () => {
   ])('publishes a retitled draft separately when the stored post %s', async (_state, overrides) => {
     const app = await renderLostResponse(overrides);
 
-    enterText('Title', NEW_TITLE);
-    await pressControl('Publish');
+    await enterText('Title', NEW_TITLE);
+    await pressButton('Publish');
 
     expect(new Set(getClientIds(app)).size).toBe(2);
     expect(getUpdates(app)).toEqual([]);
@@ -110,7 +105,7 @@ describe('retry after a lost response', () => {
           : [201, post],
       );
 
-    await pressControl('Publish');
+    await pressButton('Publish');
 
     expect(app.getPathname()).toBe(`/posts/${post.id}`);
   });
@@ -122,8 +117,8 @@ describe('Post again', () => {
   async function publishCopy() {
     const app = await renderPost(closedPost);
     app.api.onPost('/posts').reply(201, post);
-    await pressControl('Post again');
-    await pressControl('Publish');
+    await pressButton('Post again');
+    await pressButton('Publish');
     return app;
   }
 

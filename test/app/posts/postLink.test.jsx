@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildCurrentUser, buildError, buildPost } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { getRequests } from '../../support/mockApi';
-import { pressControl, renderPost } from '../../support/postScreens';
+import { renderPost } from '../../support/postScreens';
 
 const post = buildPost({ neededBy: '2099-01-10' });
 const LINK_PATH = `/p/${post.publicSlug}`;
@@ -41,7 +42,7 @@ describe('signed in', () => {
     const app = await renderLink({ url: '/' });
     await openLinkWhileRunning();
 
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(app.getPathname()).toBe('/');
     expect(router.canGoBack()).toBe(false);
@@ -59,7 +60,7 @@ describe('signed in', () => {
     const app = await renderLink({ response: [410, buildError('post_removed')] });
     await screen.findByText('Post removed');
 
-    await pressControl('Continue');
+    await pressButton('Continue');
 
     expect(app.getPathname()).toBe('/');
   });
@@ -90,7 +91,7 @@ describe('signed out', () => {
   test('leads to Sign-in', async () => {
     const app = await renderLink({ isSignedIn: false });
 
-    await pressControl('Sign in to help');
+    await pressButton('Sign in to help');
 
     expect(app.getPathname()).toBe('/sign-in');
   });
@@ -99,7 +100,7 @@ describe('signed out', () => {
     (await renderLink({ isSignedIn: false })).unmount();
     const app = await renderLink({ url: '/', user: buildCurrentUser({ homePoint: null }) });
 
-    await pressControl('Use my location');
+    await pressButton('Use my location');
     await findOfferButton();
 
     expect(app.getPathname()).toBe(`/posts/${post.id}`);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildConversation, buildError } from '../../support/factories';
+import { enterText, pressButton, pressControl } from '../../support/interactions';
 import { getRequests } from '../../support/mockApi';
-import { enterText, pressControl } from '../../support/postScreens';
 import { renderApp } from '../../support/renderApp';
 
 const conversation = buildConversation({ post: { status: 'done' }, isAssignedHelper: true });
@@ -22,14 +22,14 @@ async function renderRate(overrides) {
 }
 
 async function sendRating(app) {
-  await pressControl('Send rating');
+  await pressButton('Send rating');
   return getRequests(app.api, 'post', RATINGS_PATH).map(({ body }) => body);
 }
 
 async function renderFilledForm(comment = 'On time.') {
   const app = await renderRate();
-  await pressControl('4 stars', 'radio');
-  enterText(/Add a few words/, comment);
+  await pressControl('radio', '4 stars');
+  await enterText(/Add a few words/, comment);
   return app;
 }
 
@@ -85,7 +85,7 @@ test('shows a failure and keeps the comment', async () => {
 
 test('restores the input after Later', async () => {
   const app = await renderFilledForm();
-  await pressControl('Later');
+  await pressButton('Later');
   app.unmount();
 
   await renderRate();

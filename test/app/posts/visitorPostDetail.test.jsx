@@ -8,8 +8,9 @@ import {
   buildUser,
   CURRENT_USER_ID,
 } from '../../support/factories';
+import { pressButton, pressControl } from '../../support/interactions';
 import { getRequests } from '../../support/mockApi';
-import { pressControl, renderPost } from '../../support/postScreens';
+import { renderPost } from '../../support/postScreens';
 import { getMapProps } from '../../support/StaticMapView';
 
 const author = buildUser({ ratingAverage: 4.9, ratingCount: 12 });
@@ -49,7 +50,7 @@ test('centers the approximate area on the post point', async () => {
 test("opens the author's profile", async () => {
   const app = await renderPost(post);
 
-  await pressControl(/Avi M\./);
+  await pressButton(/Avi M\./);
 
   expect(app.getPathname()).toBe(`/users/${author.id}`);
 });
@@ -57,7 +58,7 @@ test("opens the author's profile", async () => {
 test('shares the title and the public link', async () => {
   const app = await renderPost(post);
 
-  await pressControl('Share');
+  await pressButton('Share');
 
   expect(app.services.shareText).toHaveBeenCalledWith(`${post.title}\n${post.shareUrl}`);
 });
@@ -66,9 +67,9 @@ test('reports the post', async () => {
   const app = await renderPost(post);
   app.api.onPost('/reports').reply(201);
 
-  await pressControl('Report');
-  await pressControl(/Spam/, 'radio');
-  await pressControl('Send report');
+  await pressButton('Report');
+  await pressControl('radio', /Spam/);
+  await pressButton('Send report');
 
   expect(getRequests(app.api, 'post', '/reports')).toMatchObject([
     { body: { targetType: 'post', targetId: post.id } },
@@ -81,7 +82,7 @@ test('retries after a failed load', async () => {
   });
   app.api.onGet(POST_PATH).reply(200, post);
 
-  await pressControl('Try again');
+  await pressButton('Try again');
 
   expect(screen.getByText(post.title)).toBeOnTheScreen();
 });
@@ -91,7 +92,7 @@ describe('offer', () => {
     const app = await renderPost(post);
     app.api.onPost(`${POST_PATH}/offers`).reply(201, conversation);
 
-    await pressControl('Offer help');
+    await pressButton('Offer help');
 
     expect(app.getPathname()).toBe(`/conversations/${conversation.id}`);
   });
@@ -101,7 +102,7 @@ describe('offer', () => {
     const error = buildError('rate_limited', { retryAfterSeconds: 7200 });
     app.api.onPost(`${POST_PATH}/offers`).reply(429, error);
 
-    await pressControl('Offer help');
+    await pressButton('Offer help');
 
     expect(screen.getByText(/Try again in 2 hours/)).toBeOnTheScreen();
   });
@@ -109,7 +110,7 @@ describe('offer', () => {
   test('opens an existing conversation', async () => {
     const app = await renderPost({ ...post, conversationId: conversation.id });
 
-    await pressControl('Open chat');
+    await pressButton('Open chat');
 
     expect(app.getPathname()).toBe(`/conversations/${conversation.id}`);
   });
@@ -134,7 +135,7 @@ test('invites the assigned helper to rate a done post', async () => {
     conversationId: conversation.id,
   });
 
-  await pressControl(/^Rate .Avi/);
+  await pressButton(/^Rate .Avi/);
 
   expect(app.getPathname()).toBe(`/conversations/${conversation.id}/rate`);
 });
@@ -149,7 +150,7 @@ describe('cached Feed row', () => {
 
   async function openFeedRow() {
     await screen.findByText(post.title);
-    await pressControl(new RegExp(post.title));
+    await pressButton(new RegExp(post.title));
   }
 
   test('is shown before the response arrives', async () => {
