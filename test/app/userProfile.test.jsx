@@ -120,10 +120,14 @@ describe('BlockSheet', () => {
 });
 
 describe('ReportSheet', () => {
-  async function submitReport(details) {
+  async function fillReport(details) {
     await selectMenuAction('Report this neighbor');
     await pressControl('radio', 'A scam, or asking for money');
     await enterText('What happened? (optional)', details);
+  }
+
+  async function submitReport(details) {
+    await fillReport(details);
     await pressButton('Send report');
   }
 
@@ -158,6 +162,16 @@ describe('ReportSheet', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Keep it to 500 characters.');
     expect(getRequests(api, 'post', '/reports')).toEqual([]);
+  });
+
+  test('restores the details after the sheet was dismissed', async () => {
+    await renderUserProfile();
+    await fillReport('Asked for a deposit');
+    await pressButton('Dismiss');
+
+    await selectMenuAction('Report this neighbor');
+
+    expect(screen.getByDisplayValue('Asked for a deposit')).toBeOnTheScreen();
   });
 
   test('keeps the details when sending fails', async () => {

@@ -49,11 +49,7 @@ function CodeEntry({ form, phoneE164 }) {
         title={t('verification.title')}
         message={t(`verification.messages.${form.status}`, { phone: formatPhoneNumber(phoneE164) })}
       />
-      <CodeInput
-        code={form.code}
-        hasError={Boolean(form.errorMessage)}
-        onChange={form.changeCode}
-      />
+      <CodeInput code={form.code} hasError={form.isRejected} onChange={form.changeCode} />
       <View className="min-h-5 items-center gap-3">
         {form.isVerifying && <Spinner />}
         <ErrorText message={form.errorMessage} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { searchCountries } from '../../utils/countries';
 import { isolateText } from '../../utils/text';
@@ -37,9 +37,11 @@ export function CountrySheet({ selectedCode, onSelect, onClose }) {
           />
         )}
         ListEmptyComponent={
-          <AppText color="muted" align="center" className="p-6">
-            {t('signIn.country.noResults')}
-          </AppText>
+          <View className="p-6">
+            <AppText color="muted" align="center">
+              {t('signIn.country.noResults')}
+            </AppText>
+          </View>
         }
       />
     </BottomSheet>

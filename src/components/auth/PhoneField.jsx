@@ -18,7 +18,7 @@ export function PhoneField({ form }) {
   return (
     <View className="gap-1.5">
       <AppText variant="label">{t('signIn.phoneLabel')}</AppText>
-      <FieldFrame hasError={form.failure !== null} isFocused={isFocused}>
+      <FieldFrame hasError={form.failure?.isFieldError} isFocused={isFocused}>
         <View className="items-center" style={getLeftToRightRowStyle()}>
           <CountrySelector countryCode={form.phone.countryCode} onChange={form.setCountryCode} />
           <View className="h-6 w-px bg-border" />

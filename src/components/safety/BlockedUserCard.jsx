@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { getDisplayName } from '../../utils/users';
 import { Avatar } from '../ui/Avatar';
@@ -12,18 +13,19 @@ export function BlockedUserCard({ user, onUnblock }) {
   const actionLabel = t('blocking.unblock.action');
 
   return (
-    <Card className="flex-row items-center gap-3">
-      <Avatar user={user} />
-      <UserText weight="medium" align="start" className="flex-1">
-        {name}
-      </UserText>
+    <Card className="flex-row flex-wrap items-center justify-end gap-3">
+      <View className="shrink grow flex-row items-center gap-3">
+        <Avatar user={user} />
+        <UserText weight="medium" align="start" className="shrink">
+          {name}
+        </UserText>
+      </View>
       <Button
         isCompact
         variant="secondary"
         label={actionLabel}
         aria-label={`${actionLabel}, ${name}`}
         onPress={onUnblock}
-        className="max-w-[50%]"
       />
     </Card>
   );

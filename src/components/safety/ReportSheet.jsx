@@ -5,6 +5,7 @@ import { useReportForm } from '../../hooks/safety/useReportForm';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 import { ErrorText } from '../ui/ErrorText';
 import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
 import { RadioRow } from '../ui/RadioRow';
 import { TextField } from '../ui/TextField';
 
@@ -24,27 +25,52 @@ export function ReportSheet({ targetType, targetId, onClose }) {
       onConfirm={form.submitReport}
       onClose={onClose}
     >
+      {form.reason ? <DetailsStep form={form} /> : <ReasonStep form={form} />}
+    </ConfirmationSheet>
+  );
+}
+
+function ReasonStep({ form }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
       <ListCard role="radiogroup" aria-label={t('report.reasonLabel')}>
         {REPORT_REASONS.map((reason) => (
           <RadioRow
             key={reason}
             label={t(`report.reasons.${reason}`)}
-            isSelected={reason === form.reason}
+            isSelected={false}
             onPress={() => form.setReason(reason)}
           />
         ))}
       </ListCard>
       <ErrorText message={form.reasonError} />
-      {form.reason && (
-        <TextField
-          multiline
-          label={t('report.detailsLabel')}
-          value={form.details}
-          limits={TEXT_LIMITS.reportDetails}
-          error={form.detailsError}
-          onChangeText={form.setDetails}
+    </>
+  );
+}
+
+/** Shows only the selected reason, so that the field fits above the keyboard. */
+function DetailsStep({ form }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          label={t(`report.reasons.${form.reason}`)}
+          value={t('report.changeReason')}
+          onPress={() => form.setReason(null)}
         />
-      )}
-    </ConfirmationSheet>
+      </ListCard>
+      <TextField
+        multiline
+        label={t('report.detailsLabel')}
+        value={form.details}
+        limits={TEXT_LIMITS.reportDetails}
+        error={form.detailsError}
+        onChangeText={form.setDetails}
+      />
+    </>
   );
 }

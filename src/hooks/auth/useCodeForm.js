@@ -70,13 +70,15 @@ export function useCodeForm({ phoneE164, initialStatus, resendAfterSeconds }) {
   }
 
   const { error } = signInMutation;
+  const isRejected = REJECTION_ERROR_CODES.includes(error?.code);
   return {
     status,
     code,
     changeCode,
     errorMessage: error && getCodeErrorMessage(error),
     isVerifying: signInMutation.isPending,
-    canRetry: error !== null && !REJECTION_ERROR_CODES.includes(error.code),
+    isRejected,
+    canRetry: error !== null && !isRejected,
     retryCode: () => signInMutation.mutate(code),
     remainingSeconds,
     isResending: resendMutation.isPending,

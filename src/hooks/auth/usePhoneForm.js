@@ -12,6 +12,11 @@ function openCodeScreen(params) {
   router.navigate({ pathname: '/verify-code', params });
 }
 
+function createFieldFailure(fieldErrorCode) {
+  const message = t([`signIn.errors.${fieldErrorCode}`, 'signIn.errors.invalid']);
+  return { message, isFieldError: true };
+}
+
 export function usePhoneForm() {
   const [phone, setPhone] = useState(() => ({ countryCode: getDefaultCountryCode(), text: '' }));
   const [failure, setFailure] = useState(null);
@@ -22,7 +27,7 @@ export function usePhoneForm() {
       // The limit refuses only a new code; one that was sent earlier may still be valid.
       openCodeScreen({ phoneE164, resendAfterSeconds: error.retryAfterSeconds, status: 'limited' });
     } else if (fieldErrorCode) {
-      setFailure({ message: t([`signIn.errors.${fieldErrorCode}`, 'signIn.errors.invalid']) });
+      setFailure(createFieldFailure(fieldErrorCode));
     } else {
       setFailure({ message: getErrorMessage(error), isRetryable: true });
     }
@@ -42,7 +47,7 @@ export function usePhoneForm() {
   function submitPhone() {
     const phoneE164 = toPhoneE164(phone.text, phone.countryCode);
     if (!phoneE164) {
-      setFailure({ message: t('signIn.errors.invalid') });
+      setFailure(createFieldFailure('invalid'));
     } else if (!mutation.isPending) {
       setFailure(null);
       mutation.mutate(phoneE164);

@@ -7,16 +7,23 @@ import { TEXT_LIMITS } from '../../constants/limits';
 import { useToast } from '../../providers/ToastProvider';
 import { normalizeText } from '../../utils/text';
 import { getLengthError } from '../../utils/validation';
+import { useStoredState } from '../useStoredState';
+
+const EMPTY_DRAFT = { reason: null, details: '' };
 
 export function useReportForm({ targetType, targetId, onSent }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const [reason, setReason] = useState(null);
-  const [details, setDetails] = useState('');
+  // Stored, because a tap outside the sheet closes it.
+  const [draft, setDraft] = useStoredState(`reportDraft:${targetId}`, EMPTY_DRAFT);
+  const { reason, details } = draft;
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const mutation = useMutation({
     mutationFn: createReport,
-    onSuccess: () => showToast(t('report.sent')),
+    onSuccess: () => {
+      setDraft(null);
+      showToast(t('report.sent'));
+    },
   });
 
   const reasonError = wasSubmitted && !reason ? t('report.reasonRequired') : null;
@@ -32,10 +39,10 @@ export function useReportForm({ targetType, targetId, onSent }) {
 
   return {
     reason,
-    setReason,
+    setReason: (nextReason) => setDraft({ ...draft, reason: nextReason }),
     reasonError,
     details,
-    setDetails,
+    setDetails: (nextDetails) => setDraft({ ...draft, details: nextDetails }),
     detailsError,
     mutation,
     submitReport,
