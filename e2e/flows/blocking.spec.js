@@ -1,0 +1,34 @@
+import { callApi, createOfferScenario } from '../support/api';
+import { expect, test } from '../support/fixtures';
+
+test("blocking hides the user's posts and ends the chat", async ({ openApp }) => {
+  const { requester, helper, conversation } = await createOfferScenario();
+  const page = await openApp({ user: helper, path: `/users/${requester.id}` });
+
+  await page.getByRole('button', { name: 'Report or block' }).click();
+  await page.getByRole('button', { name: 'Block this neighbor' }).click();
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(page.getByText('You blocked this neighbor.')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('No requests nearby yet')).toBeVisible();
+  const blockedPage = await openApp({ user: requester, path: `/conversations/${conversation.id}` });
+  await expect(blockedPage.getByText('This chat is unavailable.')).toBeVisible();
+});
+
+test("unblocking from Profile returns the user's posts to the Feed", async ({ openApp }) => {
+  const { requester, helper, post } = await createOfferScenario();
+  await callApi(helper, 'PUT', `/me/blocks/${requester.id}`);
+  const page = await openApp({ user: helper });
+  await expect(page.getByText('No requests nearby yet')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Blocked neighbors' }).click();
+  await page.getByRole('button', { name: `Unblock, ${requester.displayName}` }).click();
+  await page.getByRole('button', { name: 'Yes, unblock' }).click();
+  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Feed' }).click();
+  await expect(page.getByRole('button', { name: post.title })).toBeVisible();
+});
