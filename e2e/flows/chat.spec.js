@@ -53,9 +53,11 @@ test('updates the Inbox and its badge live with push denied', async ({ openApp }
   const conversation = await callApi(secondHelper, 'POST', `/posts/${post.id}/offers`);
   await sendMessages(secondHelper, conversation, ['I have a van']);
 
-  const firstRow = page.getByRole('button', { name: post.title }).first();
-  await expect(firstRow).toContainText('I have a van');
   await expect(page.getByRole('tab', { name: 'Inbox, 3 unread' })).toBeVisible();
+  // FlashList recycles its rows, so their DOM order is not their order on screen.
+  const newRowBox = await page.getByRole('button', { name: 'I have a van' }).boundingBox();
+  const oldRowBox = await page.getByRole('button', { name: 'Avi M.' }).boundingBox();
+  expect(newRowBox.y).toBeLessThan(oldRowBox.y);
 });
 
 test('shows "Post removed" in an open chat, which stays writable', async ({ openApp }) => {

@@ -9,14 +9,12 @@ import {
   sendMessages,
   submitMessage,
 } from '../support/chat';
-import { defineScreenshots, failRequests, stallRequests } from '../support/screenshots';
+import { getButton } from '../support/posts';
+import { captureQueryStates } from '../support/queryStateScreenshots';
+import { defineScreenshots } from '../support/screenshots';
 import { CHAT_CONTENT, createActiveChat, createFreshOffer } from './chatScenario';
 
 const TYPING_INTERVAL_MS = 1000;
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 defineScreenshots('Chat from offer to rating', async ({ openApp, captureScreen, t, language }) => {
   const content = CHAT_CONTENT[language];
@@ -32,11 +30,11 @@ defineScreenshots('Chat from offer to rating', async ({ openApp, captureScreen, 
   clearInterval(typingTimer);
 
   await callApi(requester, 'PUT', `/posts/${post.id}/helper`, { helperId: helper.id });
-  await pressButton(page, t('chat.actions.openMenu'));
+  await getButton(page, t('chat.actions.openMenu')).click();
   await captureScreen(page, 'chat-menu');
-  await pressButton(page, t('chat.actions.startReportMode'));
+  await getButton(page, t('chat.actions.startReportMode')).click();
   await captureScreen(page, 'chat-report-message');
-  await pressButton(page, t('actions.cancel'));
+  await getButton(page, t('actions.cancel')).click();
 
   await page.context().setOffline(true);
   await submitMessage(page, content.unsentText, t('chat.composer.send'));
@@ -51,10 +49,10 @@ defineScreenshots('Chat from offer to rating', async ({ openApp, captureScreen, 
 defineScreenshots('Chat of a helper', async ({ openApp, captureScreen, t, language }) => {
   const { requester, helper: otherHelper, post } = await createFreshOffer(CHAT_CONTENT[language]);
   const page = await openApp({ user: await createNeighbor(requester), path: `/posts/${post.id}` });
-  await pressButton(page, t('postDetail.actions.offer'));
+  await getButton(page, t('postDetail.actions.offer')).click();
   await page.getByText(t('pushSuggestion.title')).waitFor();
   await captureScreen(page, 'push-permission');
-  await pressButton(page, t('pushSuggestion.dismiss'));
+  await getButton(page, t('pushSuggestion.dismiss')).click();
   await captureScreen(page, 'chat-fresh-offer');
 
   await callApi(requester, 'PUT', `/posts/${post.id}/helper`, { helperId: otherHelper.id });
@@ -80,9 +78,9 @@ defineScreenshots('Read-only chats', async ({ openApp, captureScreen, t, languag
   await page.context().setOffline(false);
   await page.getByText(t('chat.deliveryStatus.failed')).waitFor();
   await captureScreen(page, 'chat-failed-unavailable');
-  await pressButton(page, t('chat.actions.discard'));
+  await getButton(page, t('chat.actions.discard')).click();
   await captureScreen(page, 'chat-discard');
-  await pressButton(page, t('chat.actions.confirmDiscard'));
+  await getButton(page, t('chat.actions.confirmDiscard')).click();
 
   await callApi(requester, 'PUT', `/me/blocks/${helper.id}`);
   await page.reload();
@@ -132,13 +130,6 @@ defineScreenshots('Chat that cannot load', async ({ openApp, captureScreen, t, l
   await page.getByText(t('chat.notFoundTitle')).waitFor();
   await captureScreen(page, 'chat-not-found');
 
-  await stallRequests(page, `${path}/messages`);
   await page.goto(path);
-  await page.getByRole('textbox').waitFor();
-  await captureScreen(page, 'chat-loading');
-
-  await failRequests(page, `${path}/messages`);
-  await page.reload();
-  await page.getByText(t('states.errorTitle')).waitFor();
-  await captureScreen(page, 'chat-error');
+  await captureQueryStates({ captureScreen, t }, page, 'chat', `${path}/messages`);
 });

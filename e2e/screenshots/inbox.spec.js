@@ -1,6 +1,7 @@
 import { callApi, createUser } from '../support/api';
 import { sendMessages } from '../support/chat';
-import { defineScreenshots, failRequests, stallRequests } from '../support/screenshots';
+import { captureQueryStates } from '../support/queryStateScreenshots';
+import { defineScreenshots } from '../support/screenshots';
 import { CHAT_CONTENT, createActiveChat, createOffer } from './chatScenario';
 
 defineScreenshots('Inbox', async ({ openApp, captureScreen, t, language }) => {
@@ -25,18 +26,9 @@ defineScreenshots('Inbox', async ({ openApp, captureScreen, t, language }) => {
 });
 
 defineScreenshots('Inbox without rows', async ({ openApp, captureScreen, t }) => {
-  const page = await openApp({ user: await createUser(), path: '/profile' });
-  await stallRequests(page, '/conversations');
-  await page.getByRole('tab', { name: t('tabs.inbox') }).click();
-  await captureScreen(page, 'inbox-loading');
-
-  await failRequests(page, '/conversations');
-  await page.reload();
-  await page.getByText(t('states.errorTitle')).waitFor();
-  await captureScreen(page, 'inbox-error');
-
-  await page.unrouteAll();
-  await page.getByRole('button', { name: t('actions.retry') }).click();
+  const page = await openApp({ user: await createUser(), path: '/inbox' });
   await page.getByText(t('inbox.emptyTitle')).waitFor();
   await captureScreen(page, 'inbox-empty');
+
+  await captureQueryStates({ captureScreen, t }, page, 'inbox', '/conversations');
 });

@@ -1,5 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
+const INTRO_ROW = { key: 'intro', type: 'intro' };
 const TYPING_ROW = { key: 'typing', type: 'typing' };
 
 function getDeliveryStatus({ sequenceNumber }, conversation) {
@@ -54,6 +55,7 @@ export function buildMessageRows({ conversation, history, outboxEntries, isTypin
   const historyKeys = new Set(historyRows.map((row) => row.key));
   const outboxRows = outboxEntries.map(createOutboxRow).filter((row) => !historyKeys.has(row.key));
 
-  const rows = insertDateRows([...historyRows, ...outboxRows]);
-  return isTyping ? [...rows, TYPING_ROW] : rows;
+  const introRows = history[0]?.sequenceNumber === 1 ? [INTRO_ROW] : [];
+  const typingRows = isTyping ? [TYPING_ROW] : [];
+  return [...introRows, ...insertDateRows([...historyRows, ...outboxRows]), ...typingRows];
 }

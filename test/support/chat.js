@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { createFakeSocketServer } from '../../dev/fakes/socketServer';
 import { buildConversation, buildPage, CURRENT_USER_ID } from './factories';
+import { pressButton } from './interactions';
 import { getMessagePage } from './realtime';
 import { advanceTime, renderApp } from './renderApp';
 
@@ -35,8 +36,8 @@ export async function runAndFlush(action) {
   await flushUpdates();
 }
 
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+export async function pressAndFlush(name) {
+  await pressButton(name);
   await flushUpdates();
 }
 
@@ -46,7 +47,7 @@ export function typeDraft(text) {
 
 export function submitMessage(text) {
   typeDraft(text);
-  return pressButton('Send');
+  return pressAndFlush('Send');
 }
 
 function getListRows() {

@@ -24,7 +24,7 @@ test('puts a date row before the first message of each day', () => {
     buildOwnMessage(3, '2027-01-09T00:01'),
   ];
 
-  expect(getRowTypes({ history })).toEqual(['date', 'own', 'own', 'date', 'own']);
+  expect(getRowTypes({ history })).toEqual(['intro', 'date', 'own', 'own', 'date', 'own']);
 });
 
 test('puts no date row above a partly loaded history', () => {

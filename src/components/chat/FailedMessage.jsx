@@ -16,6 +16,12 @@ export function FailedMessage({ entry, onDiscard }) {
 
   return (
     <View className="flex-row items-center justify-end gap-2">
+      <IconButton
+        icon="trash-outline"
+        variant="dangerSecondary"
+        label={t('chat.actions.discard')}
+        onPress={onDiscard}
+      />
       <Pressable
         role="button"
         aria-label={[entry.text, statusLabel, reason].join(', ')}
@@ -30,12 +36,6 @@ export function FailedMessage({ entry, onDiscard }) {
           {reason}
         </AppText>
       </Pressable>
-      <IconButton
-        icon="trash-outline"
-        variant="dangerSecondary"
-        label={t('chat.actions.discard')}
-        onPress={onDiscard}
-      />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { formatMessageDate, formatStatusEvent } from '../../utils/conversationLabels';
 import { IconButton } from '../ui/IconButton';
+import { ConversationIntro } from './ConversationIntro';
 import { FailedMessage } from './FailedMessage';
 import { MessageBubble } from './MessageBubble';
 import { TimelineChip } from './TimelineChip';
@@ -67,6 +68,7 @@ function ReceivedRow({ message, otherUser, isReportMode, onOpenSheet }) {
 }
 
 const ROW_COMPONENTS = {
+  intro: ConversationIntro,
   date: DateRow,
   statusEvent: StatusEventRow,
   own: OwnRow,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { createChatFixture, pressButton, submitMessage, typeDraft } from '../../support/chat';
+import { createChatFixture, pressAndFlush, submitMessage, typeDraft } from '../../support/chat';
 import { CURRENT_USER_ID } from '../../support/factories';
 import { getTexts } from '../../support/realtime';
 
@@ -77,7 +77,7 @@ test.each([
 ])('puts a suggested reply of the $role in the draft', async ({ fields, reply }) => {
   await createChatFixture(fields).openApp();
 
-  await pressButton(reply);
+  await pressAndFlush(reply);
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(reply);
 });

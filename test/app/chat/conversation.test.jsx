@@ -5,7 +5,7 @@ import { MessageBubble } from '../../../src/components/chat/MessageBubble';
 import {
   createChatFixture,
   flushUpdates,
-  pressButton,
+  pressAndFlush,
   submitMessage,
   typeDraft,
 } from '../../support/chat';
@@ -72,7 +72,7 @@ test('opens the profile from the header', async () => {
   const chat = createChatFixture();
   const app = await chat.openApp();
 
-  await pressButton('Avi M.');
+  await pressAndFlush('Avi M.');
 
   expect(app.getPathname()).toBe(`/users/${chat.conversation.otherUser.id}`);
 });
@@ -82,7 +82,7 @@ describe('post header', () => {
     const chat = createChatFixture();
     const app = await chat.openApp();
 
-    await pressButton(/Two hands to carry a sofa/);
+    await pressAndFlush(/Two hands to carry a sofa/);
 
     expect(app.getPathname()).toBe(`/posts/${chat.conversation.post.id}`);
   });
@@ -93,7 +93,7 @@ describe('post header', () => {
   ])('asks to confirm "$label"', async ({ label, fields, confirmLabel }) => {
     await createChatFixture(fields).openApp();
 
-    await pressButton(label);
+    await pressAndFlush(label);
 
     expect(screen.getByRole('button', { name: confirmLabel })).toBeOnTheScreen();
   });
@@ -102,7 +102,7 @@ describe('post header', () => {
     const chat = createChatFixture({ post: { status: 'done' }, isAssignedHelper: true });
     const app = await chat.openApp();
 
-    await pressButton('Rate');
+    await pressAndFlush('Rate');
 
     expect(app.getPathname()).toBe(`${chat.path}/rate`);
   });
@@ -132,8 +132,8 @@ describe('menu', () => {
   test('asks to confirm unassigning the helper', async () => {
     await createChatFixture(IN_PROGRESS_FIELDS).openApp();
 
-    await pressButton('Chat options');
-    await pressButton('Unassign helper');
+    await pressAndFlush('Chat options');
+    await pressAndFlush('Unassign helper');
 
     expect(screen.getByRole('button', { name: 'Reopen request' })).toBeOnTheScreen();
   });
@@ -144,11 +144,11 @@ describe('menu', () => {
     const { api } = await chat.openApp();
     api.onPost('/reports').reply(201);
 
-    await pressButton('Chat options');
-    await pressButton('Report a message');
-    await pressButton('Report this message');
+    await pressAndFlush('Chat options');
+    await pressAndFlush('Report a message');
+    await pressAndFlush('Report this message');
     fireEvent.press(screen.getByRole('radio', { name: /scam/i }));
-    await pressButton('Send report');
+    await pressAndFlush('Send report');
 
     expect(getRequests(api, 'post', '/reports')).toMatchObject([
       { body: { targetType: 'message', targetId: message.id } },
@@ -163,9 +163,9 @@ describe('menu', () => {
       return [204];
     });
 
-    await pressButton('Chat options');
-    await pressButton('Block');
-    await pressButton(/block/i);
+    await pressAndFlush('Chat options');
+    await pressAndFlush('Block');
+    await pressAndFlush(/block/i);
 
     expect(screen.getByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
   });
@@ -188,9 +188,9 @@ test('opens as "Former neighbor" and clears the badge after the sender was delet
   await chat.openApp({ url: '/inbox' });
   chat.server.unreadCount = 0;
 
-  await pressButton(/Former neighbor/);
+  await pressAndFlush(/Former neighbor/);
   expect(screen.getByText(/deleted their account/)).toBeOnTheScreen();
-  await pressButton('Back');
+  await pressAndFlush('Back');
 
   expect(chat.server.getPayloads('message:read')).toMatchObject([{ upToMessageId: message.id }]);
   expect(screen.getByRole('tab', { name: /Inbox/ })).toHaveAccessibleName('Inbox');
@@ -202,7 +202,7 @@ test('leads from an unknown conversation to the Inbox', async () => {
     mockResponses: (api) => api.onGet(chat.path).reply(404, buildError('not_found')),
   });
 
-  await pressButton('Open the Inbox');
+  await pressAndFlush('Open the Inbox');
 
   expect(app.getPathname()).toBe('/inbox');
 });

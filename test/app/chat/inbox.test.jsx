@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createChatFixture, flushUpdates, pressButton } from '../../support/chat';
+import { createChatFixture, flushUpdates, pressAndFlush } from '../../support/chat';
 import { buildError, buildUser, CURRENT_USER_ID } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 
@@ -53,7 +53,7 @@ test('leads from the empty state to the Feed', async () => {
   const app = await renderApp({ url: '/inbox' });
   await flushUpdates();
 
-  await pressButton('See who needs help');
+  await pressAndFlush('See who needs help');
 
   expect(app.getPathname()).toBe('/');
 });

@@ -4,7 +4,7 @@ import { createFakePushService } from '../../../dev/fakes/pushService';
 import {
   createChatFixture,
   flushUpdates,
-  pressButton,
+  pressAndFlush,
   runAndFlush,
   setAppState,
 } from '../../support/chat';
@@ -76,21 +76,21 @@ describe('the suggestion after an offer', () => {
       },
     });
     await flushUpdates();
-    await pressButton('Offer help');
+    await pressAndFlush('Offer help');
     return app;
   }
 
   test('prompts and uploads the token when accepted', async () => {
     const { api, services } = await offerHelp();
 
-    await pressButton('Turn on notifications');
+    await pressAndFlush('Turn on notifications');
 
     expect(getUploadedTokens(api)).toEqual([services.pushService.token]);
   });
 
   test('is not repeated once dismissed', async () => {
     const app = await offerHelp();
-    await pressButton('Not now');
+    await pressAndFlush('Not now');
     app.unmount();
 
     await offerHelp();

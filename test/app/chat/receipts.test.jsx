@@ -6,7 +6,7 @@ import { PING_INTERVAL_MS } from '../../../src/realtime/realtimeClient';
 import {
   createChatFixture,
   flushUpdates,
-  pressButton,
+  pressAndFlush,
   runAndFlush,
   scrollMessageList,
   setAppState,
@@ -97,7 +97,7 @@ describe('a received message', () => {
 
   test('is counted in the pill and not read while the list is scrolled up', async () => {
     const chat = createChatFixture();
-    chat.storeNumberedMessages(18);
+    chat.storeNumberedMessages(17);
     await chat.openApp();
     await scrollMessageList(0);
     await scrollMessageList(600);
@@ -114,8 +114,8 @@ describe('a received message', () => {
     const app = await chat.openApp({ url: '/inbox' });
     await chat.receiveMessage({ text: 'Hello' });
     await app.setOnline(false);
-    await pressButton(/Avi M\./);
-    await pressButton('Back');
+    await pressAndFlush(/Avi M\./);
+    await pressAndFlush('Back');
 
     await app.setOnline(true);
     await flushUpdates();

@@ -8,7 +8,7 @@ import {
   createChatFixture,
   flushUpdates,
   getListedTexts,
-  pressButton,
+  pressAndFlush,
   runAndFlush,
   submitMessage,
 } from '../../support/chat';
@@ -40,7 +40,7 @@ test('shows "sending" offline and sends on reconnect', async () => {
 test('shows a queued message in a chat whose history was never loaded', async () => {
   const app = await createChatFixture().openApp({ url: '/inbox' });
   await app.setOnline(false);
-  await pressButton(/Avi M\./);
+  await pressAndFlush(/Avi M\./);
 
   await submitMessage('On my way');
 
@@ -80,7 +80,7 @@ test('neither keeps nor sends a queued message after an offline sign-out', async
   await app.setOnline(false);
   await submitMessage('Private text');
   await runAndFlush(() => router.dismissTo('/profile'));
-  await pressButton('Sign out');
+  await pressAndFlush('Sign out');
   fireEvent.press(screen.getAllByRole('button', { name: /Sign out/i }).at(-1));
   await flushUpdates();
   app.unmount();
@@ -112,7 +112,7 @@ describe('a refused message', () => {
   test('is sent on tap', async () => {
     await submitRefusedMessage();
 
-    await pressButton(/failed, tap to retry/);
+    await pressAndFlush(/failed, tap to retry/);
 
     expect(screen.getByLabelText(/^You: On my way/)).toHaveAccessibleName(/, sent$/);
   });
@@ -120,8 +120,8 @@ describe('a refused message', () => {
   test('is discarded after a confirmation', async () => {
     await submitRefusedMessage();
 
-    await pressButton('Discard');
-    await pressButton('Yes, discard');
+    await pressAndFlush('Discard');
+    await pressAndFlush('Yes, discard');
 
     expect(screen.queryByText('On my way')).toBeNull();
   });
