@@ -1,10 +1,15 @@
 import html
 import re
 
+import pytest
+from django.contrib.admin.models import LogEntry
 from rest_framework.authtoken.models import Token
 
+from neighborly.accounts.models import User
 from neighborly.geo.models import Locality
 from neighborly.moderation.models import Report
+from neighborly.posts.models import Post
+from neighborly.ratings.models import Rating
 from tests.factories.accounts import UserFactory
 from tests.factories.chat import create_conversation, send_text
 from tests.factories.moderation import report_target
@@ -14,7 +19,7 @@ from tests.support.admin import get_detail_url, get_list_url, run_action
 
 
 def crawl_admin_site(client):
-    """Return the text of every page that links lead to, sorted and filtered lists aside."""
+    """Return the text of every page that is reachable by links."""
     pages_by_url = {}
     pending_urls = {"/admin/"}
     while pending_urls:
@@ -39,6 +44,13 @@ def test_admin_site_shows_no_token_or_contact_details(operator_client):
     assert user.display_name in site_text
     for private_text in [token.key, user.push_token, user.phone_e164[4:], email, "31.987"]:
         assert private_text not in site_text
+
+
+@pytest.mark.parametrize(
+    "lookup", ["auth_token__key__startswith", "phone_e164__startswith", "home_lat__gt"]
+)
+def test_users_cannot_be_filtered_by_a_private_field(operator_client, lookup):
+    assert operator_client.get(get_list_url(User), {lookup: "1"}).status_code == 400
 
 
 def test_admin_site_shows_only_the_reported_message(operator_client, post):
@@ -69,3 +81,8 @@ def test_operator_adds_a_town_without_repeating_its_name(operator_client):
     operator_client.post(f"{get_list_url(Locality)}add/", fields)
 
     assert Locality.objects.get().label == "Oak"
+
+
+@pytest.mark.parametrize("model", [Locality, LogEntry, Post, Rating, User])
+def test_search_box_has_a_text_label(operator_client, model):
+    assert '<label for="searchbar">Search ' in operator_client.get(get_list_url(model)).text

@@ -28,6 +28,10 @@ def test_createsuperuser_creates_an_operator(client, monkeypatch):
     assert client.get(get_list_url(Report)).status_code == 200
 
 
+def test_sign_in_page_has_a_heading(client):
+    assert "<h1>Moderator sign-in</h1>" in client.get("/admin/login/").text
+
+
 def test_app_token_does_not_open_the_admin_site(api_client):
     assert api_client.get(get_list_url(Report)).url.startswith("/admin/login/")
 

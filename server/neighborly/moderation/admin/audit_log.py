@@ -12,6 +12,7 @@ class LogEntryAdmin(ReadOnlyAdmin):
     list_display_links = None
     list_select_related = ["user", "content_type"]
     search_fields = ["object_repr", "change_message"]
+    search_help_text = "Search by action or target"
 
     @admin.display(description="Operator")
     def format_operator(self, entry: LogEntry) -> str:

@@ -11,4 +11,5 @@ class LocalityAdmin(admin.ModelAdmin):
     list_display = ["name_en", "name_he", "locality_type", "town_en", "lat", "lng"]
     list_filter = ["locality_type"]
     search_fields = ["name_en", "name_he", "town_en", "town_he"]
+    search_help_text = "Search by English or Hebrew name"
     ordering = ["town_en", "name_en"]

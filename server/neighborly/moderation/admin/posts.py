@@ -20,7 +20,7 @@ class PostAdmin(ReviewAdmin):
     list_filter = ["status", "category"]
     list_select_related = ["author"]
     search_fields = ["title", "=public_slug"]
-    search_help_text = "Words of the title, or the last part of a shared link."
+    search_help_text = "Search by title, or by the last part of a shared link"
     ordering = ["-created_at"]
     fields = ["format_body", "author", "category", "locality", "created_at", "format_status"]
     actions = ["remove_posts"]

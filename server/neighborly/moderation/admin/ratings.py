@@ -14,7 +14,7 @@ class RatingAdmin(ReviewAdmin):
     list_display = ["format_comment", "stars", "rater", "ratee", "created_at", "format_status"]
     list_select_related = ["rater", "ratee"]
     search_fields = ["comment", "rater__display_name", "ratee__display_name"]
-    search_help_text = "Words of the comment, or a name. Only ratings with a comment are listed."
+    search_help_text = "Search by comment or name (only ratings with a comment are listed)"
     ordering = ["-created_at"]
     fields = ["format_comment", "stars", "rater", "ratee", "post", "created_at", "format_status"]
     actions = ["hide_comments", "show_comments"]

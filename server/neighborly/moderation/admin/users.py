@@ -30,13 +30,17 @@ class UserAdmin(ReviewAdmin):
     list_display = ["display_name", "format_rating", "created_at", "format_status"]
     list_filter = [("suspended_at", admin.EmptyFieldListFilter)]
     search_fields = ["display_name", "=phone_e164"]
-    search_help_text = "A name, or a complete phone number."
+    search_help_text = "Search by name or complete phone number"
     ordering = ["-created_at"]
     fields = ["format_photo", "format_rating", "created_at", "format_activity", "format_status"]
     actions = ["restore_users", "suspend_users", "delete_accounts"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[User]:
         return super().get_queryset(request).filter(is_staff=False)
+
+    def lookup_allowed(self, lookup: str, value: str, request: HttpRequest | None = None) -> bool:
+        # Django accepts any column as a URL filter, which reveals a token one character at a time.
+        return lookup == "suspended_at__isempty"
 
     def get_search_results(
         self, request: HttpRequest, queryset: QuerySet[User], search_term: str

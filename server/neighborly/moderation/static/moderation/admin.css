@@ -38,9 +38,13 @@ html:root {
 }
 
 div.breadcrumbs a,
-#changelist-search a,
 .readonly a:any-link {
   text-decoration: underline;
+}
+
+#changelist-search label {
+  display: block;
+  margin-bottom: 6px;
 }
 
 #changelist table#result_list thead th {
