@@ -23,9 +23,10 @@
   <h2>What stays</h2>
   <ul>
     <li>The people you chatted with keep those chats, read-only. You appear as “Former neighbor”.</li>
-    <li>Ratings you gave, without your name.</li>
+    <li>Ratings you gave or received, with their comments and without your name.</li>
     <li>The titles and approximate locations of your requests, hidden from members.</li>
     <li>Reports and moderators’ decisions, with the text or name they concern.</li>
   </ul>
   <p>Requests you were helping with open again for other neighbors. You can sign up later with the same number, as a new member.</p>
+  <p>An account can’t be deleted while it is suspended. It keeps its phone number, so that the number can’t sign up again.</p>
 {% endblock %}

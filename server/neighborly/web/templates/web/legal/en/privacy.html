@@ -16,7 +16,7 @@
 
   <h2>Who sees what</h2>
   <ul>
-    <li><strong>Members</strong> see your name, photo, ratings, requests, when you joined and how often you’ve helped. People you chat with also see whether you’re online and have read their messages.</li>
+    <li><strong>Members</strong> see your name, photo, ratings, requests and their approximate locations, when you joined and how often you’ve helped. People you chat with also see whether you’re online or were recently, and whether you’ve read their messages.</li>
     <li><strong>Anyone with a request’s link</strong> sees its title, kind, neighborhood, dates and status.</li>
     <li><strong>Moderators</strong> see profiles, requests, ratings and reports. Their tools show a chat message only if it was reported.</li>
     <li><strong>The server’s operator</strong> has access to the database. Chats aren’t end-to-end encrypted.</li>

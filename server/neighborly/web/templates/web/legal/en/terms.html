@@ -10,7 +10,7 @@
   <ul>
     <li>You must be 18 or older.</li>
     <li>Use your own phone number, and a name your neighbors would know you by.</li>
-    <li>You can delete your account at any time.</li>
+    <li>You can delete your account at any time, unless it is suspended.</li>
   </ul>
 
   <h2>What isn’t allowed</h2>
