@@ -8,9 +8,9 @@ from neighborly.posts.models import Post, PostStatus
 from neighborly.posts.selectors import get_post
 
 
-def lock_post(post_id: UUID, *, include_removed: bool = False) -> Post:
+def lock_post(post_id: UUID) -> Post:
     """Lock the post's row. Lock any users first, and any conversations afterwards."""
-    return get_post(Post.objects.select_for_update(), post_id, include_removed=include_removed)
+    return get_post(Post.objects.select_for_update(), post_id)
 
 
 def require_author(post: Post, user: User) -> None:

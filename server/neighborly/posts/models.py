@@ -35,6 +35,9 @@ class PostStatus(models.TextChoices):
     CLOSED = "closed"
 
 
+UNFINISHED_STATUSES = (PostStatus.OPEN, PostStatus.IN_PROGRESS)
+
+
 def generate_public_slug() -> str:
     return get_random_string(PUBLIC_SLUG_LENGTH, PUBLIC_SLUG_ALPHABET)
 

@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from neighborly.accounts.models import User
 from neighborly.posts.guards import require_author
-from neighborly.posts.models import Post, PostStatus
+from neighborly.posts.models import UNFINISHED_STATUSES, Post, PostStatus
 from neighborly.posts.services import PostChanges, update_post
 from neighborly.workflows.locks import lock_post_with_users
 from neighborly.workflows.transitions import (
@@ -40,7 +40,7 @@ def remove_post_as_operator(*, post_id: UUID) -> None:
 
 
 def remove_locked_post(post: Post) -> None:
-    if post.status in (PostStatus.OPEN, PostStatus.IN_PROGRESS):
+    if post.status in UNFINISHED_STATUSES:
         apply_transition(post, PostStatus.CLOSED, actor_id=post.author_id)
     post.removed_at = timezone.now()
     post.save(update_fields=["removed_at", "updated_at"])

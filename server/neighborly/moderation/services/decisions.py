@@ -10,7 +10,7 @@ from neighborly.accounts.models import User
 from neighborly.accounts.services.sessions import revoke_session
 from neighborly.core.errors import PostRemovedError
 from neighborly.moderation.models import Report, ReportStatus
-from neighborly.posts.models import Post, PostStatus
+from neighborly.posts.models import UNFINISHED_STATUSES, Post
 from neighborly.ratings.models import Rating
 from neighborly.workflows.accounts import delete_account
 from neighborly.workflows.locks import lock_account
@@ -19,8 +19,6 @@ from neighborly.workflows.posts import (
     remove_post_as_operator,
     reopen_posts_assigned_to,
 )
-
-UNFINISHED_STATUSES = (PostStatus.OPEN, PostStatus.IN_PROGRESS)
 
 
 @transaction.atomic
