@@ -1,4 +1,4 @@
-"""Words a nearby alert in the recipient's language, and sends it once per channel."""
+"""Sends a nearby alert once per channel, in the recipient's language."""
 
 from django.utils import translation
 from django.utils.translation import gettext

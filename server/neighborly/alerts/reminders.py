@@ -10,6 +10,7 @@ from django.utils.translation import gettext
 from neighborly.accounts.selectors import is_blocked_between
 from neighborly.chat.models import Message, MessageType, Role
 from neighborly.core.public_url import build_public_url
+from neighborly.core.text import isolate_direction
 from neighborly.notifications.mail import build_user_mail, send_mail_once
 from neighborly.notifications.selectors import (
     find_confirmed_email_address,
@@ -21,7 +22,7 @@ REMINDER_DELAY = timedelta(minutes=10)
 REMINDER_MAX_AGE = timedelta(hours=6)
 
 
-def list_message_ids_to_remind_of() -> list[UUID]:
+def list_pending_reminder_message_ids() -> list[UUID]:
     """Return the oldest overdue message of each reminder that has not been sent."""
     message_ids_by_key: dict[str, UUID] = {}
     for message in _select_overdue_messages().order_by("created_at"):
@@ -68,7 +69,7 @@ def _select_overdue_messages() -> QuerySet[Message]:
 
 
 def _build_recipient_filter(role: Role) -> Q:
-    """Match the messages sent to `role` of which that participant accepts a reminder."""
+    """Match the messages to `role` for which that participant has enabled reminders."""
     recipient = f"conversation__{role}"
     is_recipient = Q(sender=F(f"conversation__{role.opposite}"))
     has_email = Q((f"{recipient}__email_address__confirmed_at__isnull", False))
@@ -87,7 +88,7 @@ def _build_idempotency_key(message: Message) -> str:
 
 
 def _build_subject(message: Message) -> str:
-    name = f"\N{FIRST STRONG ISOLATE}{message.sender.display_name}\N{POP DIRECTIONAL ISOLATE}"
+    name = isolate_direction(message.sender.display_name)
     if message.message_type == MessageType.OFFERED:
         return gettext("An offer of help from %(name)s") % {"name": name}
     return gettext("A new message from %(name)s") % {"name": name}

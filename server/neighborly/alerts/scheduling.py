@@ -20,10 +20,10 @@ INSERT_BATCH_SIZE = 1000
 def calculate_due_time(now: datetime, time_zone: str) -> datetime:
     """Return `now`, or the end of the quiet hours that `now` falls within in `time_zone`."""
     local_now = now.astimezone(ZoneInfo(time_zone))
-    morning = datetime.combine(local_now.date(), QUIET_HOURS_END, tzinfo=local_now.tzinfo)
+    end_time = datetime.combine(local_now.date(), QUIET_HOURS_END, tzinfo=local_now.tzinfo)
     if local_now.time() >= QUIET_HOURS_START:
-        return morning + timedelta(days=1)
-    return max(now, morning)
+        return end_time + timedelta(days=1)
+    return max(now, end_time)
 
 
 def schedule_alerts(post: Post) -> None:
@@ -51,13 +51,19 @@ def claim_alert(alert: NearbyAlert) -> bool:
         return False
 
     recent_alerts = NearbyAlert.objects.filter(user=user, sent_at__gt=now - timedelta(days=1))
-    if recent_alerts.count() >= MAX_ALERTS_PER_DAY or not is_alert_relevant(alert):
+    if recent_alerts.count() >= MAX_ALERTS_PER_DAY or not _is_alert_relevant(alert):
         pending_alerts.update(due_at=None)
         return False
 
     return pending_alerts.update(due_at=None, sent_at=now) > 0
 
 
-def is_alert_relevant(alert: NearbyAlert) -> bool:
+def can_deliver_alert(alert: NearbyAlert) -> bool:
+    """Check a claimed alert again, because a retry can run long after the claim."""
+    now = timezone.now()
+    return calculate_due_time(now, alert.user.time_zone) == now and _is_alert_relevant(alert)
+
+
+def _is_alert_relevant(alert: NearbyAlert) -> bool:
     """Return whether the post, the subscription and the blocks still allow `alert`."""
     return select_alert_recipients(alert.post).filter(id=alert.user_id).exists()

@@ -7,8 +7,8 @@ from django.utils import timezone
 
 from neighborly.alerts.delivery import deliver_alert_by_mail, deliver_alert_by_push
 from neighborly.alerts.models import NearbyAlert
-from neighborly.alerts.reminders import deliver_reminder, list_message_ids_to_remind_of
-from neighborly.alerts.scheduling import claim_alert, is_alert_relevant, schedule_alerts
+from neighborly.alerts.reminders import deliver_reminder, list_pending_reminder_message_ids
+from neighborly.alerts.scheduling import can_deliver_alert, claim_alert, schedule_alerts
 from neighborly.notifications.mail import MAIL_TASK_OPTIONS
 from neighborly.notifications.push import PUSH_TASK_OPTIONS
 from neighborly.posts.models import Post
@@ -24,14 +24,15 @@ def create_nearby_alerts(*, post_id: UUID) -> None:
 
 @shared_task
 def enqueue_deferred_alerts() -> None:
-    """Send the alerts that waited for the end of their recipients' quiet hours."""
+    """Enqueue the alerts that were deferred until the end of their recipients' quiet hours."""
     _enqueue_due_alerts(NearbyAlert.objects.all())
 
 
 @shared_task
 def send_nearby_alert(*, alert_id: int) -> None:
     alert = _find_alert(alert_id)
-    if alert and claim_alert(alert):
+    # `sent_at` is already set if an earlier run of this task was interrupted after its claim.
+    if alert and (alert.sent_at or claim_alert(alert)):
         # Each channel has its own task, so that each is retried without the other.
         send_nearby_alert_push.delay(alert_id=alert_id)
         send_nearby_alert_mail.delay(alert_id=alert_id)
@@ -40,14 +41,14 @@ def send_nearby_alert(*, alert_id: int) -> None:
 @shared_task(**PUSH_TASK_OPTIONS)
 def send_nearby_alert_push(*, alert_id: int) -> None:
     alert = _find_alert(alert_id)
-    if alert and is_alert_relevant(alert):
+    if alert and can_deliver_alert(alert):
         deliver_alert_by_push(alert)
 
 
 @shared_task(**MAIL_TASK_OPTIONS)
 def send_nearby_alert_mail(*, alert_id: int) -> None:
     alert = _find_alert(alert_id)
-    if alert and is_alert_relevant(alert):
+    if alert and can_deliver_alert(alert):
         deliver_alert_by_mail(alert)
 
 
@@ -58,7 +59,7 @@ def delete_expired_alerts() -> None:
 
 @shared_task
 def enqueue_unread_reminders() -> None:
-    for message_id in list_message_ids_to_remind_of():
+    for message_id in list_pending_reminder_message_ids():
         send_unread_reminder.delay(message_id=message_id)
 
 

@@ -19,5 +19,10 @@ def split_words(text: str) -> list[str]:
     return "".join(characters).split()
 
 
+def isolate_direction(text: str) -> str:
+    """Wrap `text` so that its direction does not affect the sentence that it is inserted into."""
+    return f"\N{FIRST STRONG ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
+
+
 def _is_invisible(character: str) -> bool:
     return character in BLANK_CHARACTERS or unicodedata.category(character) in INVISIBLE_CATEGORIES

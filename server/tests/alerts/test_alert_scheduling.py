@@ -32,6 +32,15 @@ def deferred_post(post, time_machine):
     return post
 
 
+@pytest.fixture
+def claimed_alert(post):
+    """An alert whose task stopped before either channel had delivered it."""
+    schedule_alerts(post)
+    alert = NearbyAlert.objects.get()
+    claim_alert(alert)
+    return alert
+
+
 def publish_posts(post_count):
     for post in PostFactory.create_batch(post_count):
         tasks.create_nearby_alerts(post_id=post.id)
@@ -107,6 +116,21 @@ def test_skipped_alert_does_not_count_towards_the_daily_limit(deferred_post):
     publish_posts(5)
 
     assert count_pushes() == 5
+
+
+def test_redelivered_task_sends_a_claimed_alert(claimed_alert, mailoutbox):
+    tasks.send_nearby_alert(alert_id=claimed_alert.id)
+
+    assert (count_pushes(), len(mailoutbox)) == (1, 1)
+
+
+def test_retry_during_quiet_hours_sends_nothing(claimed_alert, time_machine, mailoutbox):
+    time_machine.move_to(NIGHT)
+
+    tasks.send_nearby_alert_push(alert_id=claimed_alert.id)
+    tasks.send_nearby_alert_mail(alert_id=claimed_alert.id)
+
+    assert (count_pushes(), len(mailoutbox)) == (0, 0)
 
 
 def test_subscriber_gets_at_most_five_alerts_a_day(mailoutbox):

@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from neighborly.accounts.models import User
-from neighborly.alerts.reminders import list_message_ids_to_remind_of
+from neighborly.alerts.reminders import list_pending_reminder_message_ids
 from neighborly.alerts.tasks import enqueue_unread_reminders, send_unread_reminder
 from neighborly.chat.services.receipts import mark_read
 from neighborly.notifications.models import EmailAddress
@@ -105,7 +105,7 @@ def test_repeated_task_sends_one_mail(conversation, run_scan, mailoutbox):
 def test_scan_does_not_enqueue_a_sent_reminder(conversation, run_scan):
     run_scan()
 
-    assert list_message_ids_to_remind_of() == []
+    assert list_pending_reminder_message_ids() == []
 
 
 def test_reminder_does_not_quote_the_message(conversation, run_scan, mailoutbox):
