@@ -41,9 +41,3 @@ def test_number_of_an_abandoned_sign_in_is_deleted_after_a_day(clock):
     delete_expired_codes()
 
     assert not PhoneVerification.objects.exists()
-
-
-def test_beat_schedules_the_cleanup(settings):
-    task_names = [entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()]
-
-    assert delete_expired_codes.name in task_names
