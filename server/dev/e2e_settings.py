@@ -3,16 +3,13 @@
 import os
 from urllib.parse import urlsplit
 
-import dev.environment  # noqa: F401
+from dev.environment import replace_url_path
 
 DATABASE_NAME_SUFFIX = "_e2e"
 REDIS_INDEX = 15
 
-_database_url = urlsplit(os.environ["DATABASE_URL"])
-_database_path = _database_url.path + DATABASE_NAME_SUFFIX
-os.environ["DATABASE_URL"] = _database_url._replace(path=_database_path).geturl()
-os.environ["REDIS_URL"] = (
-    urlsplit(os.environ["REDIS_URL"])._replace(path=f"/{REDIS_INDEX}").geturl()
-)
+_database_path = urlsplit(os.environ["DATABASE_URL"]).path
+replace_url_path("DATABASE_URL", _database_path + DATABASE_NAME_SUFFIX)
+replace_url_path("REDIS_URL", f"/{REDIS_INDEX}")
 
 from dev.settings import *  # noqa: E402, F403

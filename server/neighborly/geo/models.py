@@ -2,7 +2,7 @@ from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.utils.translation import get_language
 
-from neighborly.geo.points import MAX_LATITUDE, MAX_LONGITUDE, Point
+from neighborly.geo.points import MAX_LATITUDE, MAX_LONGITUDE
 
 LOCALITY_NAME_MAX_LENGTH = 120
 
@@ -39,10 +39,6 @@ class Locality(models.Model):
 
     def __str__(self) -> str:
         return self.label
-
-    @property
-    def point(self) -> Point:
-        return Point(lat=self.lat, lng=self.lng)
 
     @property
     def town(self) -> str:

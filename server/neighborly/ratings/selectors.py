@@ -4,5 +4,5 @@ from neighborly.accounts.models import User
 from neighborly.ratings.models import Rating
 
 
-def list_received_ratings(ratee: User) -> QuerySet[Rating]:
+def select_received_ratings(ratee: User) -> QuerySet[Rating]:
     return Rating.objects.filter(ratee=ratee).select_related("rater")

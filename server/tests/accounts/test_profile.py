@@ -3,6 +3,7 @@ import pytest
 from neighborly.accounts.models import User
 from tests.factories.geo import TownFactory
 from tests.support.api import get_field_errors
+from tests.support.users import build_expected_public_user
 
 
 def get_push_token(user):
@@ -11,13 +12,7 @@ def get_push_token(user):
 
 def test_current_user_has_the_private_fields(api_client, user):
     assert api_client.get("/me").json() == {
-        "id": str(user.id),
-        "displayName": user.display_name,
-        "photoUrl": None,
-        "ratingAverage": None,
-        "ratingCount": 0,
-        "isVerified": True,
-        "isDeleted": False,
+        **build_expected_public_user(user),
         "phoneE164": user.phone_e164,
         "homePoint": {"lat": 32.08, "lng": 34.78},
         "neighborhoodLabel": "",

@@ -108,6 +108,11 @@ def test_address_is_limited_to_60_codes_per_hour():
     request_codes_for_distinct_numbers(range(60))
 
     assert get_error(request_code()) == (429, "rate_limited")
+
+
+def test_address_limit_does_not_affect_another_address():
+    request_codes_for_distinct_numbers(range(60))
+
     assert request_code(REMOTE_ADDR="192.0.2.7").status_code == 200
 
 

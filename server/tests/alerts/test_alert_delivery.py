@@ -11,24 +11,20 @@ from neighborly.notifications.models import EmailAddress
 from neighborly.notifications.push import PushGatewayError
 from tests.factories.accounts import BlockFactory
 from tests.factories.alerts import create_subscriber
-from tests.factories.geo import TEL_AVIV, NeighborhoodFactory
+from tests.factories.geo import NeighborhoodFactory
 from tests.factories.posts import PostFactory
 from tests.support.mail import find_link, get_html
+from tests.support.posts import submit_post
 
 
 @pytest.fixture
 def publish_post(api_client, run_on_commit):
     """Each call repeats the same request, with one clientId."""
-    body = {
-        "category": "moving",
-        "title": "Help carrying a sofa",
-        "point": {"lat": TEL_AVIV.lat, "lng": TEL_AVIV.lng},
-        "clientId": str(uuid4()),
-    }
+    client_id = uuid4()
 
     def publish_post():
         with run_on_commit():
-            return api_client.post("/posts", body).json()
+            return submit_post(api_client, clientId=client_id).json()
 
     return publish_post
 

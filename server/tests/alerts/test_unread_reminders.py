@@ -6,21 +6,22 @@ from django.utils import timezone
 from neighborly.accounts.models import User
 from neighborly.alerts.reminders import list_pending_reminder_message_ids
 from neighborly.alerts.tasks import enqueue_unread_reminders, send_unread_reminder
-from neighborly.chat.services.receipts import mark_read
 from neighborly.notifications.models import EmailAddress
 from neighborly.workflows.posts import remove_post
 from neighborly.workflows.status_changes import close_post
-from tests.factories.accounts import BlockFactory, UserFactory
-from tests.factories.chat import create_conversation, send_text
+from tests.factories.chat import create_conversation, read_up_to, send_text
 from tests.factories.notifications import EmailAddressFactory
+from tests.support.chat import get_last_message
 from tests.support.mail import find_link, get_html
+from tests.support.users import update_user
 
 
 @pytest.fixture
-def conversation(post):
+def conversation(post, other_user):
     """An unread offer from Avi, to a requester with a confirmed address."""
     EmailAddressFactory(user=post.author, email="requester@example.org")
-    return create_conversation(post, UserFactory(display_name="Avi"))
+    update_user(other_user, display_name="Avi")
+    return create_conversation(post, other_user)
 
 
 @pytest.fixture
@@ -33,11 +34,7 @@ def run_scan(time_machine):
 
 
 def mark_read_by_requester(conversation):
-    mark_read(
-        conversation_id=conversation.id,
-        user_id=conversation.requester_id,
-        up_to_message_id=conversation.messages.latest("sequence_number").id,
-    )
+    read_up_to(get_last_message(conversation), conversation.requester)
 
 
 def test_unread_offer_is_mailed_after_ten_minutes(conversation, run_scan, mailoutbox):
@@ -142,9 +139,8 @@ def test_unconfirmed_address_gets_no_reminder(conversation, run_scan, mailoutbox
     assert mailoutbox == []
 
 
-@pytest.mark.parametrize(("blocker", "blocked"), [("requester", "helper"), ("helper", "requester")])
-def test_block_stops_the_reminder(conversation, run_scan, mailoutbox, blocker, blocked):
-    BlockFactory(blocker=getattr(conversation, blocker), blocked=getattr(conversation, blocked))
+def test_block_stops_the_reminder(conversation, run_scan, mailoutbox, create_block):
+    create_block()
 
     run_scan()
 
@@ -153,7 +149,7 @@ def test_block_stops_the_reminder(conversation, run_scan, mailoutbox, blocker, b
 
 @pytest.mark.parametrize("role", ["requester", "helper"])
 def test_suspension_stops_the_reminder(conversation, run_scan, mailoutbox, role):
-    User.objects.filter(id=getattr(conversation, role).id).update(suspended_at=timezone.now())
+    update_user(getattr(conversation, role), suspended_at=timezone.now())
 
     run_scan()
 
@@ -164,10 +160,10 @@ def test_suspension_stops_the_reminder(conversation, run_scan, mailoutbox, role)
     ("disabled_setting", "expected_subject_start"),
     [("offers_enabled", "A new message"), ("messages_enabled", "An offer")],
 )
-def test_reminder_names_the_kind_that_is_enabled(
+def test_reminder_names_the_message_type_that_is_enabled(
     conversation, run_scan, mailoutbox, disabled_setting, expected_subject_start
 ):
-    User.objects.filter(id=conversation.requester_id).update(**{disabled_setting: False})
+    update_user(conversation.requester, **{disabled_setting: False})
     send_text(conversation, conversation.helper)
 
     run_scan()

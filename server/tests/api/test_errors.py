@@ -2,6 +2,7 @@ import pytest
 from django.utils import timezone
 
 from tests.support.api import get_error, get_field_errors
+from tests.support.users import update_user
 
 
 def patch_raw_body(client, body, content_type="application/json"):
@@ -16,8 +17,7 @@ def test_missing_or_invalid_token_is_not_authenticated(anonymous_client, authori
 
 
 def test_token_of_a_suspended_user_is_not_authenticated(api_client, user):
-    user.suspended_at = timezone.now()
-    user.save()
+    update_user(user, suspended_at=timezone.now())
 
     assert get_error(api_client.get("/me")) == (401, "not_authenticated")
 

@@ -4,7 +4,6 @@ import pytest
 from django.utils import timezone
 
 from dev.recorder import push_recorder
-from neighborly.accounts.models import User
 from neighborly.chat.models import MessageType
 from neighborly.chat.services.messages import add_status_event
 from neighborly.chat.tasks import send_message_push
@@ -12,6 +11,7 @@ from neighborly.workflows.posts import remove_post
 from tests.factories.chat import deliver_up_to, read_up_to, send_text
 from tests.support.chat import get_last_message
 from tests.support.concurrency import THREAD_COUNT, run_concurrently
+from tests.support.users import update_user
 
 PUSH_TOKEN = "android:requester"
 
@@ -19,10 +19,6 @@ PUSH_TOKEN = "android:requester"
 @pytest.fixture(autouse=True)
 def _register_push_token(user):
     update_user(user, push_token=PUSH_TOKEN)
-
-
-def update_user(user, **field_values):
-    User.objects.filter(id=user.id).update(**field_values)
 
 
 def add_message(conversation, message_type):

@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from neighborly.accounts.models import User
 from neighborly.chat.presence import record_presence
 from tests.support.chat import fetch_conversation
+from tests.support.users import update_user
 
 
 @pytest.mark.parametrize(
@@ -18,12 +18,11 @@ from tests.support.chat import fetch_conversation
     ],
 )
 def test_presence_follows_the_age_of_the_last_ping(
-    conversation, other_user, api_client, time_machine, ping_age, expected_presence
+    conversation, other_user, api_client, clock, ping_age, expected_presence
 ):
-    time_machine.move_to(timezone.now().replace(microsecond=0), tick=False)
     record_presence(other_user.id)
 
-    time_machine.shift(ping_age)
+    clock.shift(ping_age)
 
     assert fetch_conversation(api_client, conversation)["presence"] == expected_presence
 
@@ -31,6 +30,6 @@ def test_presence_follows_the_age_of_the_last_ping(
 def test_suspended_user_has_no_presence(conversation, other_user, api_client):
     record_presence(other_user.id)
 
-    User.objects.filter(id=other_user.id).update(suspended_at=timezone.now())
+    update_user(other_user, suspended_at=timezone.now())
 
     assert fetch_conversation(api_client, conversation)["presence"] is None

@@ -6,6 +6,7 @@ from tests.factories.chat import read_up_to, send_text
 from tests.support.chat import get_last_message
 from tests.support.gateway import run_gateway
 from tests.support.network import find_free_port
+from tests.support.users import update_user
 from tests.support.waiting import wait_until
 
 PUSH_TOKEN = "ios:requester"
@@ -13,8 +14,7 @@ PUSH_TOKEN = "ios:requester"
 
 @pytest.fixture(autouse=True)
 def gateway(settings, user):
-    user.push_token = PUSH_TOKEN
-    user.save()
+    update_user(user, push_token=PUSH_TOKEN)
     with run_gateway() as gateway:
         settings.PUSH_SENDER = "neighborly.notifications.push_senders.GatewayPushSender"
         settings.PUSH_GATEWAY_URL = gateway.url

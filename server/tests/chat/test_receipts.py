@@ -13,7 +13,7 @@ def messages(conversation, user):
     return [send_text(conversation, user) for _ in range(3)]
 
 
-def list_numbers_with(conversation, timestamp_field):
+def list_marked_sequence_numbers(conversation, timestamp_field):
     messages = conversation.messages.exclude(**{timestamp_field: None})
     return sorted(message.sequence_number for message in messages)
 
@@ -21,27 +21,27 @@ def list_numbers_with(conversation, timestamp_field):
 def test_delivery_marks_received_messages_up_to_the_given_one(conversation, messages, other_user):
     deliver_up_to(messages[1], other_user)
 
-    assert list_numbers_with(conversation, "delivered_at") == [2, 3]
+    assert list_marked_sequence_numbers(conversation, "delivered_at") == [2, 3]
 
 
 def test_delivery_leaves_messages_unread(conversation, messages, other_user):
     deliver_up_to(messages[2], other_user)
 
-    assert list_numbers_with(conversation, "read_at") == []
+    assert list_marked_sequence_numbers(conversation, "read_at") == []
     assert get_unread_count(other_user.id) == 3
 
 
 def test_reading_marks_received_messages_up_to_the_given_one(conversation, messages, other_user):
     read_up_to(messages[1], other_user)
 
-    assert list_numbers_with(conversation, "read_at") == [2, 3]
+    assert list_marked_sequence_numbers(conversation, "read_at") == [2, 3]
     assert get_unread_count(other_user.id) == 1
 
 
 def test_reading_implies_delivery(conversation, messages, other_user):
     read_up_to(messages[1], other_user)
 
-    assert list_numbers_with(conversation, "delivered_at") == [2, 3]
+    assert list_marked_sequence_numbers(conversation, "delivered_at") == [2, 3]
 
 
 def test_reading_keeps_an_earlier_delivery_time(conversation, messages, other_user):
@@ -55,7 +55,7 @@ def test_reading_keeps_an_earlier_delivery_time(conversation, messages, other_us
 def test_sender_cannot_mark_own_messages_read(conversation, messages, user):
     read_up_to(messages[2], user)
 
-    assert list_numbers_with(conversation, "read_at") == [1]
+    assert list_marked_sequence_numbers(conversation, "read_at") == [1]
 
 
 def test_conversation_shows_the_watermarks_of_the_other_participant(
@@ -104,5 +104,5 @@ def test_mark_all_delivered_covers_only_what_the_user_received(conversation, mes
 
     mark_all_delivered(user.id)
 
-    assert list_numbers_with(conversation, "delivered_at") == [1]
-    assert list_numbers_with(own_offer, "delivered_at") == [2]
+    assert list_marked_sequence_numbers(conversation, "delivered_at") == [1]
+    assert list_marked_sequence_numbers(own_offer, "delivered_at") == [2]

@@ -8,6 +8,7 @@ from neighborly.core.errors import RateLimitedError, RecipientDeletedError
 from neighborly.workflows.accounts import delete_account
 from tests.factories.chat import send_text
 from tests.support.chat import get_last_message
+from tests.support.users import update_user
 
 MESSAGES_PER_MINUTE = 60
 
@@ -28,9 +29,9 @@ def test_sequence_numbers_count_within_each_conversation(
     assert [message.sequence_number for message in messages] == [2, 2, 3]
 
 
-def test_order_does_not_depend_on_the_clock(conversation, user, other_user, time_machine):
+def test_order_does_not_depend_on_the_clock(conversation, user, other_user, clock):
     first_message = send_text(conversation, user)
-    time_machine.move_to(timezone.now() - timedelta(hours=1))
+    clock.shift(timedelta(hours=-1))
     second_message = send_text(conversation, other_user)
 
     assert list_messages_after(conversation, 1).results == [first_message, second_message]
@@ -70,10 +71,10 @@ def test_message_limit_is_per_sender(conversation, user, other_user):
     assert send_text(conversation, other_user) == get_last_message(conversation)
 
 
-def test_message_limit_ends_after_a_minute(conversation, user, time_machine):
+def test_message_limit_ends_after_a_minute(conversation, user, clock):
     exhaust_message_limit(conversation, user)
 
-    time_machine.move_to(timezone.now() + timedelta(seconds=61))
+    clock.shift(timedelta(seconds=61))
 
     assert send_text(conversation, user) == get_last_message(conversation)
 
@@ -103,8 +104,7 @@ def test_repeat_succeeds_after_the_recipient_is_deleted(conversation, user, othe
 @pytest.mark.parametrize("role", ["requester", "helper"])
 def test_inactive_recipient_makes_the_conversation_read_only(conversation, role, field_name):
     recipient = getattr(conversation, role)
-    setattr(recipient, field_name, timezone.now())
-    recipient.save()
+    update_user(recipient, **{field_name: timezone.now()})
 
     with pytest.raises(RecipientDeletedError):
         send_text(conversation, conversation.get_other_user(recipient.id))

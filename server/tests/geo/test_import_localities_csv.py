@@ -105,7 +105,7 @@ def test_line_number_counts_title_and_empty_lines(import_csv):
 
 
 @pytest.mark.parametrize("encoding", ["cp1255", "utf-16"])
-def test_other_encoding_is_refused_with_the_remedy(import_csv, encoding):
+def test_other_encoding_is_refused_with_the_required_format(import_csv, encoding):
     with pytest.raises(CommandError, match='save it as "CSV UTF-8"'):
         import_csv(SAMPLE, encoding)
 

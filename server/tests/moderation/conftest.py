@@ -2,11 +2,12 @@ import pytest
 from django.test import Client
 
 from neighborly.accounts.models import User
+from tests.support.admin import OPERATOR_PASSWORD
 
 
 @pytest.fixture
 def operator():
-    return User.objects.create_superuser("operator", "correct-horse-battery")
+    return User.objects.create_superuser("operator", OPERATOR_PASSWORD)
 
 
 @pytest.fixture

@@ -9,6 +9,7 @@ from tests.factories.chat import create_conversation
 from tests.factories.posts import PostFactory
 from tests.support.admin import get_list_url, run_action
 from tests.support.api import get_error
+from tests.support.chat import fetch_conversation
 from tests.support.sign_in import sign_in
 
 
@@ -50,7 +51,7 @@ def test_suspension_makes_conversations_read_only(operator_client, api_client, p
 
     run_action(operator_client, "suspend_users", conversation.helper)
 
-    assert api_client.get(f"/conversations/{conversation.id}").json()["canSend"] is False
+    assert fetch_conversation(api_client, conversation)["canSend"] is False
 
 
 def test_suspended_number_cannot_sign_up_again(operator_client, user):

@@ -8,6 +8,7 @@ from tests.factories.accounts import UserFactory
 from tests.factories.geo import TownFactory, get_point_north
 from tests.factories.posts import PostFactory
 from tests.support.api import create_api_client, get_error
+from tests.support.users import build_expected_public_user
 
 
 @pytest.fixture
@@ -21,15 +22,7 @@ def test_detail_has_the_fields_of_the_contract(other_client, user, time_machine)
 
     assert other_client.get(f"/posts/{post.id}").json() == {
         "id": str(post.id),
-        "author": {
-            "id": str(user.id),
-            "displayName": user.display_name,
-            "photoUrl": None,
-            "ratingAverage": None,
-            "ratingCount": 0,
-            "isVerified": True,
-            "isDeleted": False,
-        },
+        "author": build_expected_public_user(user),
         "category": "moving",
         "title": post.title,
         "body": post.body,

@@ -1,8 +1,8 @@
 import httpx
 import pytest
-from rest_framework.authtoken.models import Token
 
 from tests.factories.chat import create_conversation
+from tests.support.api import build_auth_headers
 from tests.support.chat import get_last_message
 
 OFFER_COUNT = 20
@@ -25,11 +25,10 @@ def test_message_is_stored_and_acknowledged(conversation, user, server, connect_
 def test_status_change_with_many_offers_is_stored_and_answered(post, user, server):
     for _ in range(OFFER_COUNT):
         create_conversation(post)
-    token = Token.objects.create(user=user)
 
     response = httpx.post(
         f"{server.url}/posts/{post.id}/close",
-        headers={"Authorization": f"Token {token.key}"},
+        headers=build_auth_headers(user),
         timeout=REQUEST_TIMEOUT_SECONDS,
     )
 

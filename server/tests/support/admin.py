@@ -1,5 +1,7 @@
 from django.urls import reverse
 
+OPERATOR_PASSWORD = "correct-horse-battery"
+
 
 def get_list_url(model):
     return reverse(f"admin:{model._meta.app_label}_{model._meta.model_name}_changelist")

@@ -1,4 +1,4 @@
-"""An exchange of help on `post`, where `user` is the requester and `other_user` the helper."""
+"""Conversations on `post`, where `user` is the requester and `other_user` the helper."""
 
 import pytest
 

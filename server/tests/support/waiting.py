@@ -1,6 +1,6 @@
 import time
 
-# Generous, because a passing test never waits this long.
+# Only a failing test reaches this timeout, so it allows for a heavily loaded computer.
 WAIT_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.02
 

@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 from django.test import Client
-from django.utils import timezone
 
 from neighborly.notifications.mail_tokens import build_confirmation_url, build_unsubscribe_url
 from neighborly.notifications.models import EmailAddress
@@ -39,9 +38,9 @@ def test_used_confirmation_link_shows_the_result(client):
     assert "Your email is confirmed" in response.text
 
 
-def test_confirmation_link_expires_after_three_days(client, address, time_machine):
+def test_confirmation_link_expires_after_three_days(client, address, clock):
     url = build_confirmation_url(address)
-    time_machine.move_to(timezone.now() + timedelta(days=3, minutes=1))
+    clock.shift(timedelta(days=3, minutes=1))
 
     assert "This link no longer works" in client.post(url).text
     assert not EmailAddress.objects.get().is_confirmed

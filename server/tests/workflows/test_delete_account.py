@@ -9,6 +9,7 @@ from tests.factories.chat import read_up_to, send_text
 from tests.factories.posts import PostFactory
 from tests.support.api import get_error
 from tests.support.chat import fetch_conversation, list_message_types
+from tests.support.users import update_user
 
 
 @pytest.mark.parametrize("post_fixture", ["post", "assigned_post"])
@@ -90,7 +91,7 @@ def test_message_of_a_deleted_sender_can_be_marked_read(conversation, user, othe
 
 
 def test_user_suspended_during_the_request_keeps_the_phone_number(user):
-    User.objects.filter(id=user.id).update(suspended_at=timezone.now())
+    update_user(user, suspended_at=timezone.now())
 
     with pytest.raises(NotAuthenticatedError):
         delete_account(user=user)

@@ -11,7 +11,7 @@ def list_last_types(*conversations):
     return [get_last_message(conversation).message_type for conversation in conversations]
 
 
-def test_assigning_distinguishes_the_chosen_helper(
+def test_assigning_distinguishes_the_assigned_helper(
     conversation, second_conversation, assigned_post
 ):
     expected_types = ["helper_assigned", "other_helper_assigned"]
@@ -50,13 +50,13 @@ def test_status_event_is_unread_for_the_other_participant(conversation, done_pos
     assert fetch_conversation(other_client, conversation)["unreadCount"] == 2
 
 
-def test_helper_who_was_not_chosen_can_still_write(second_conversation, assigned_post):
+def test_unassigned_helper_can_still_write(second_conversation, assigned_post):
     message = send_text(second_conversation, second_conversation.helper)
 
     assert get_last_message(second_conversation) == message
 
 
-def test_helper_who_was_not_chosen_does_not_learn_who_was(
+def test_unassigned_helper_never_receives_the_assigned_helper_id(
     second_conversation, assigned_post, other_user
 ):
     complete_post(post_id=assigned_post.id, user=other_user)

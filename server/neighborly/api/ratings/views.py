@@ -15,7 +15,7 @@ from neighborly.api.ratings.serializers import (
 from neighborly.api.requests import AuthenticatedRequest, validate_body, validate_query
 from neighborly.api.schema import describe_errors
 from neighborly.core.pagination import paginate_queryset
-from neighborly.ratings.selectors import list_received_ratings
+from neighborly.ratings.selectors import select_received_ratings
 from neighborly.ratings.services import create_rating
 
 
@@ -39,6 +39,6 @@ class UserRatingListView(APIView):
     )
     def get(self, request: AuthenticatedRequest, user_id: UUID) -> Response:
         query = validate_query(PageQuerySerializer, request)
-        ratings = list_received_ratings(get_user(user_id))
+        ratings = select_received_ratings(get_user(user_id))
         page = paginate_queryset(ratings, cursor=query.get("cursor"))
         return Response(RatingPageSerializer(page).data)

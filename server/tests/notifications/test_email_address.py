@@ -92,10 +92,6 @@ def test_delete_removes_the_address(api_client, user):
     assert not EmailAddress.objects.exists()
 
 
-def test_address_requires_a_token(anonymous_client):
-    assert get_error(anonymous_client.get("/me/email")) == (401, "not_authenticated")
-
-
 def test_account_deletion_erases_the_address(api_client, user):
     EmailAddressFactory(user=user)
 

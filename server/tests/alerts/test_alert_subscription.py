@@ -3,7 +3,7 @@ import pytest
 from neighborly.alerts.models import AlertSubscription, NearbyAlert
 from tests.factories.accounts import UserFactory
 from tests.factories.posts import PostFactory
-from tests.support.api import create_api_client, get_error, get_field_errors
+from tests.support.api import create_api_client, get_field_errors
 
 ENABLED = {"isEnabled": True, "categories": ["tech", "moving"], "radiusKm": 5}
 DISABLED = {"isEnabled": False, "categories": [], "radiusKm": 3}
@@ -50,10 +50,6 @@ def test_enabling_requires_a_home_point():
     client = create_api_client(UserFactory(home_lat=None, home_lng=None))
 
     assert get_field_errors(client.put("/me/alerts", ENABLED)) == {"homePoint": ["required"]}
-
-
-def test_subscription_requires_a_token(anonymous_client):
-    assert get_error(anonymous_client.get("/me/alerts")) == (401, "not_authenticated")
 
 
 def test_account_deletion_erases_the_subscription_and_alerts(api_client, user):

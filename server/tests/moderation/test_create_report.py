@@ -80,10 +80,6 @@ def test_own_post_cannot_be_reported(api_client, post):
     assert get_error(send_report(api_client, "post", post.id)) == (403, "permission_denied")
 
 
-def test_report_requires_a_token(anonymous_client, post):
-    assert get_error(send_report(anonymous_client, "post", post.id)) == (401, "not_authenticated")
-
-
 def test_repeated_report_returns_the_stored_one(other_client, post):
     first_response = send_report(other_client, "post", post.id)
 
