@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { CATEGORIES, CATEGORY_STYLES } from '../../constants/categories';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { AppText } from '../ui/AppText';
 import { ErrorText } from '../ui/ErrorText';
 import { Icon } from '../ui/Icon';
+
+// Fits the longest label. With a larger font, the tiles wrap into fewer columns.
+const MIN_TILE_WIDTH = 82;
 
 export function CategoryPicker({ value, error, onChange }) {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ export function CategoryPicker({ value, error, onChange }) {
 function CategoryTile({ category, isSelected, onPress }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
+  const { fontScale } = useWindowDimensions();
   const { icon, tone } = CATEGORY_STYLES[category];
   const label = t(`categories.${category}`);
 
@@ -41,8 +45,9 @@ function CategoryTile({ category, isSelected, onPress }) {
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      className="min-h-[70px] min-w-[30%] grow items-center justify-center gap-0.5 rounded-field border-[1.5px] px-1 py-2 active:opacity-70"
+      className="min-h-[70px] grow basis-[30%] items-center justify-center gap-0.5 rounded-field border-[1.5px] px-1 py-2 active:opacity-70"
       style={{
+        minWidth: MIN_TILE_WIDTH * fontScale,
         backgroundColor: isSelected ? colors[`${tone}-soft`] : colors.surface,
         borderColor: isSelected ? colors[tone] : colors.border,
       }}

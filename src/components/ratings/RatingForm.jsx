@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TEXT_LIMITS } from '../../constants/limits';
 import { useRatingForm } from '../../hooks/ratings/useRatingForm';
@@ -53,12 +54,16 @@ export function RatingForm({ conversation }) {
 function RatingActions({ form }) {
   const { t } = useTranslation();
   const { error, isPending } = form.mutation;
+  // Above the keyboard of a small phone, a second button would leave no room for the comment.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   return (
     <>
       <ErrorText message={error && getErrorMessage(error)} />
       <Button label={t('rate.send')} isLoading={isPending} onPress={form.submitRating} />
-      <Button isCompact variant="text" label={t('rate.later')} onPress={navigateBack} />
+      {!isKeyboardVisible && (
+        <Button isCompact variant="text" label={t('rate.later')} onPress={navigateBack} />
+      )}
     </>
   );
 }

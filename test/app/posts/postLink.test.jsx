@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildCurrentUser, buildError, buildPost } from '../../support/factories';
-import { pressButton } from '../../support/interactions';
+import { enterText, pressButton } from '../../support/interactions';
 import { getRequests } from '../../support/mockApi';
-import { renderPost } from '../../support/postScreens';
+import { buildOwnPost, renderPost } from '../../support/postScreens';
 
 const post = buildPost({ neededBy: '2099-01-10' });
 const LINK_PATH = `/p/${post.publicSlug}`;
@@ -54,6 +54,20 @@ describe('signed in', () => {
     await openLinkWhileRunning();
 
     expect(app.getPathname()).toBe(`/posts/${post.id}`);
+  });
+
+  test('keeps the unsaved edits of another post', async () => {
+    const ownPost = buildOwnPost();
+    const { api } = await renderPost(ownPost);
+    api.onGet(PUBLIC_POST_PATH).reply(200, post);
+    api.onGet(`/posts/${post.id}`).reply(200, post);
+    await pressButton('Edit');
+    await enterText('Title', 'An unsaved title');
+    await openLinkWhileRunning();
+
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('An unsaved title');
   });
 
   test('leads from a removed post to the Feed', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakePushService } from '../../../dev/fakes/pushService';
 import {
   buildConversation,
   buildError,
@@ -95,6 +96,16 @@ describe('offer', () => {
     await pressButton('Offer help');
 
     expect(app.getPathname()).toBe(`/conversations/${conversation.id}`);
+  });
+
+  test('suggests the push permission', async () => {
+    const pushService = createFakePushService({ initialStatus: 'undetermined' });
+    const app = await renderPost(post, { services: { pushService } });
+    app.api.onPost(`${POST_PATH}/offers`).reply(201, conversation);
+
+    await pressButton('Offer help');
+
+    expect(await screen.findByText('Know when a neighbor answers')).toBeOnTheScreen();
   });
 
   test('shows the retry time at the offer limit', async () => {

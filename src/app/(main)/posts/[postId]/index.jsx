@@ -19,8 +19,9 @@ export default function PostDetailScreen() {
   const author = query.data?.author;
   const isOwner = author?.id === user.id;
 
+  // A link can replace this route's postId, and no sheet or error may carry over.
   return (
-    <Screen>
+    <Screen key={postId}>
       <ScreenHeader>
         {author && <PostHeaderActions post={query.data} isOwner={isOwner} />}
       </ScreenHeader>
