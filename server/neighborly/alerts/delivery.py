@@ -6,29 +6,22 @@ from django.utils.translation import gettext
 from neighborly.alerts.models import NearbyAlert
 from neighborly.chat.selectors import get_unread_count
 from neighborly.notifications.mail import build_user_mail, send_mail_once
-from neighborly.notifications.push import PushGatewayError, send_push
+from neighborly.notifications.push_deduplication import send_push_once
 from neighborly.notifications.selectors import find_confirmed_email_address
 from neighborly.posts.labels import get_category_label
 
 
 def deliver_alert_by_push(alert: NearbyAlert) -> None:
-    alert_rows = NearbyAlert.objects.filter(id=alert.id)
-    if not alert_rows.filter(is_push_sent=False).update(is_push_sent=True):
-        return
-
     with translation.override(alert.user.preferred_language):
         title = gettext("A neighbor near you needs help")
-    try:
-        send_push(
-            user=alert.user,
-            title=title,
-            body=alert.post.title,
-            path=f"/posts/{alert.post_id}",
-            badge=get_unread_count(alert.user_id),
-        )
-    except PushGatewayError:
-        alert_rows.update(is_push_sent=False)
-        raise
+    send_push_once(
+        NearbyAlert.objects.filter(id=alert.id),
+        user=alert.user,
+        title=title,
+        body=alert.post.title,
+        path=f"/posts/{alert.post_id}",
+        badge=get_unread_count(alert.user_id),
+    )
 
 
 def deliver_alert_by_mail(alert: NearbyAlert) -> None:

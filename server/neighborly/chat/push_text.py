@@ -1,10 +1,11 @@
-"""The wording of a message's push notification."""
+"""The title and body of a message's push notification."""
 
 from typing import NamedTuple
 
 from django.utils.translation import gettext, gettext_lazy
 
 from neighborly.chat.models import Message, MessageType
+from neighborly.core.text import isolate_direction
 
 STATUS_EVENT_BODIES = {
     MessageType.HELPER_ASSIGNED: gettext_lazy("You were chosen to help"),
@@ -21,7 +22,7 @@ class PushText(NamedTuple):
 
 
 def build_push_text(message: Message) -> PushText:
-    """Word the notification in the active language."""
+    """Return the text in the active language."""
     sender_name = message.sender.display_name
     if message.message_type == MessageType.TEXT:
         return PushText(title=sender_name, body=message.preview)
@@ -29,7 +30,7 @@ def build_push_text(message: Message) -> PushText:
     post = message.conversation.post
     post_title = gettext("Post removed") if post.is_removed else post.title
     if message.message_type == MessageType.OFFERED:
-        title = gettext("%(name)s offered to help") % {"name": sender_name}
+        title = gettext("%(name)s offered to help") % {"name": isolate_direction(sender_name)}
         return PushText(title=title, body=post_title)
 
     body = STATUS_EVENT_BODIES[MessageType(message.message_type)]

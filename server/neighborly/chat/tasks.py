@@ -6,28 +6,31 @@ from neighborly.accounts.selectors import is_blocked_between
 from neighborly.chat.models import Message, MessageType
 from neighborly.chat.push_text import build_push_text
 from neighborly.chat.selectors import get_unread_count
-from neighborly.notifications.push import PUSH_TASK_OPTIONS, PushGatewayError, send_push
+from neighborly.notifications.push import PUSH_TASK_OPTIONS
+from neighborly.notifications.push_deduplication import send_push_once
 
 
 @shared_task(**PUSH_TASK_OPTIONS)
 def send_message_push(message_id: str) -> None:
     """Notify the recipient of a message that is still unread, at most once."""
-    pending_messages = Message.objects.filter(id=message_id, read_at=None, is_push_sent=False)
-    message = pending_messages.select_related("sender", "conversation__post").first()
+    unread_messages = Message.objects.filter(id=message_id, read_at=None)
+    message = unread_messages.select_related("sender", "conversation__post").first()
     if message is None:
         return
     recipient = message.conversation.get_other_user(message.sender_id)
     if not _should_notify(recipient, message):
         return
 
-    # The conditional update admits one of several concurrent runs.
-    if not pending_messages.update(is_push_sent=True):
-        return
-    try:
-        _notify_recipient(recipient, message)
-    except PushGatewayError:
-        Message.objects.filter(id=message_id).update(is_push_sent=False)
-        raise
+    with translation.override(recipient.preferred_language):
+        push_text = build_push_text(message)
+    send_push_once(
+        unread_messages,
+        user=recipient,
+        title=push_text.title,
+        body=push_text.body,
+        path=f"/conversations/{message.conversation_id}",
+        badge=get_unread_count(recipient.id),
+    )
 
 
 def _should_notify(recipient: User, message: Message) -> bool:
@@ -40,15 +43,3 @@ def _should_notify(recipient: User, message: Message) -> bool:
             return recipient.offers_enabled and message.sender.is_active
         case _:
             return recipient.status_changes_enabled
-
-
-def _notify_recipient(recipient: User, message: Message) -> None:
-    with translation.override(recipient.preferred_language):
-        push_text = build_push_text(message)
-    send_push(
-        user=recipient,
-        title=push_text.title,
-        body=push_text.body,
-        path=f"/conversations/{message.conversation_id}",
-        badge=get_unread_count(recipient.id),
-    )

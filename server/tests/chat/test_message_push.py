@@ -1,6 +1,8 @@
 from functools import partial
+from unittest.mock import patch
 
 import pytest
+from django.db import OperationalError
 from django.utils import timezone
 
 from dev.recorder import push_recorder
@@ -55,13 +57,13 @@ def test_message_is_pushed_to_its_recipient_only(conversation, other_user, run_o
 @pytest.mark.parametrize(
     ("language", "device_language", "expected_title"),
     [
-        ("en", "he", "Avi offered to help"),
-        ("he", "en", "הצעת עזרה מאת Avi"),
-        ("system", "en", "Avi offered to help"),
-        ("system", "he", "הצעת עזרה מאת Avi"),
+        ("en", "he", "\u2068Avi\u2069 offered to help"),
+        ("he", "en", "הצעת עזרה מאת \u2068Avi\u2069"),
+        ("system", "en", "\u2068Avi\u2069 offered to help"),
+        ("system", "he", "הצעת עזרה מאת \u2068Avi\u2069"),
     ],
 )
-def test_offer_is_worded_in_the_language_of_the_recipient(
+def test_offer_is_in_the_language_of_the_recipient(
     post, conversation, user, other_user, language, device_language, expected_title
 ):
     update_user(user, language=language, device_language=device_language)
@@ -73,7 +75,7 @@ def test_offer_is_worded_in_the_language_of_the_recipient(
 
 
 @pytest.mark.parametrize("message_type", sorted(set(MessageType.values) - {"text", "offered"}))
-def test_every_status_event_has_hebrew_wording(post, conversation, user, message_type):
+def test_every_status_event_has_a_hebrew_text(post, conversation, user, message_type):
     update_user(user, language="he")
 
     [push] = run_push_task(add_message(conversation, message_type))
@@ -147,6 +149,13 @@ def test_task_that_runs_twice_sends_once(conversation):
     run_push_task(message)
 
     assert len(run_push_task(message)) == 1
+
+
+def test_push_is_retried_after_a_failed_badge_query(conversation):
+    with patch("neighborly.chat.tasks.get_unread_count", side_effect=[OperationalError, 1]):
+        send_message_push.delay(message_id=str(get_last_message(conversation).id))
+
+    assert len(push_recorder.list_records()) == 1
 
 
 @pytest.mark.django_db(transaction=True)
