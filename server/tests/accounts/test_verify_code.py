@@ -107,3 +107,7 @@ def test_wrong_code_does_not_reveal_a_suspension():
 def test_address_is_limited_to_120_attempts_per_minute(clock):
     assert get_error(submit_wrong_codes(120)) == (400, "invalid_code")
     assert get_error(submit_wrong_codes(1)) == (429, "rate_limited")
+
+
+def test_attempt_limit_fails_closed_without_redis(redis_outage):
+    assert get_error(submit_wrong_codes(1)) == (503, "service_unavailable")

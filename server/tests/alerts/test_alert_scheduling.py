@@ -77,6 +77,14 @@ def test_nothing_is_sent_during_quiet_hours(time_machine, mailoutbox):
     assert (count_pushes(), len(mailoutbox)) == (0, 0)
 
 
+def test_quiet_hours_follow_the_time_zone_of_the_subscriber(subscriber):
+    create_subscriber(user__time_zone="America/New_York")
+
+    publish_posts(1)
+
+    assert [push["token"] for push in push_recorder.list_records()] == [subscriber.push_token]
+
+
 def test_alert_that_was_queued_until_quiet_hours_is_deferred(post, time_machine):
     schedule_alerts(post)
     time_machine.move_to(NIGHT)

@@ -1,7 +1,7 @@
 import pytest
 
 from neighborly.chat.tasks import send_message_push
-from neighborly.notifications.push import PushGatewayError
+from neighborly.notifications.push import PushGatewayError, send_push
 from tests.factories.chat import read_up_to, send_text
 from tests.support.chat import get_last_message
 from tests.support.gateway import run_gateway
@@ -82,6 +82,17 @@ def test_status_410_clears_the_push_token(conversation, user, gateway):
 
     user.refresh_from_db()
     assert user.push_token is None
+
+
+def test_status_410_keeps_a_token_registered_during_the_push(user, gateway):
+    gateway.status_code = 410
+    user.refresh_from_db()
+    update_user(user, push_token="ios:new")
+
+    send_push(user=user, title="Title", body="Body", path="/", badge=0)
+
+    user.refresh_from_db()
+    assert user.push_token == "ios:new"
 
 
 def test_push_is_sent_by_a_later_run_after_a_gateway_outage(conversation, settings, gateway):

@@ -1,11 +1,15 @@
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
 
+from neighborly.core.errors import NotAuthenticatedError
+from neighborly.ratings.services import create_rating
 from neighborly.workflows.posts import remove_post
 from neighborly.workflows.status_changes import close_post
 from tests.support.api import create_api_client, get_error, get_field_errors
 from tests.support.chat import fetch_conversation
+from tests.support.users import update_user
 
 
 def submit_rating(client, post, **fields):
@@ -52,6 +56,13 @@ def test_unassigned_helper_cannot_rate(second_conversation, done_post):
     response = submit_rating(create_api_client(second_conversation.helper), done_post)
 
     assert get_error(response) == (403, "permission_denied")
+
+
+def test_rating_in_flight_during_a_suspension_is_refused(done_post, user):
+    update_user(user, suspended_at=timezone.now())
+
+    with pytest.raises(NotAuthenticatedError):
+        create_rating(post_id=done_post.id, rater=user, stars=1)
 
 
 def test_rating_of_an_unknown_post_is_not_found(api_client):

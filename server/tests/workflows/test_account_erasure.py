@@ -1,6 +1,7 @@
 import pytest
 from django.utils import timezone
 
+from neighborly.accounts.models import Block
 from neighborly.chat.presence import record_presence
 from tests.factories.accounts import UserFactory
 from tests.factories.geo import TownFactory
@@ -37,6 +38,23 @@ def test_photo_file_is_deleted(api_client, anonymous_client, run_on_commit):
         api_client.delete("/me")
 
     assert anonymous_client.get(photo_url).status_code == 404
+
+
+def test_profile_has_no_photo_and_is_not_verified(user, api_client, other_client):
+    upload_photo(api_client)
+
+    api_client.delete("/me")
+
+    profile = other_client.get(f"/users/{user.id}").json()
+    assert (profile["photoUrl"], profile["isVerified"]) == (None, False)
+
+
+def test_blocks_are_deleted(api_client, create_block):
+    create_block()
+
+    api_client.delete("/me")
+
+    assert not Block.objects.exists()
 
 
 def test_late_ping_does_not_restore_the_last_seen_time(user, api_client):

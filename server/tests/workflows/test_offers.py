@@ -2,14 +2,17 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
 
 from neighborly.chat.models import Conversation
+from neighborly.core.errors import NotAuthenticatedError
 from neighborly.posts.models import PostStatus
 from tests.factories.accounts import UserFactory
 from tests.factories.chat import create_conversation
 from tests.factories.posts import PostFactory
 from tests.support.api import create_api_client, get_error
 from tests.support.chat import fetch_conversation, get_rooms, list_message_types, read_single_event
+from tests.support.users import update_user
 
 DAILY_OFFER_COUNT = 30
 
@@ -88,6 +91,13 @@ def test_offer_requires_a_display_name(post):
     client = create_api_client(UserFactory(display_name=""))
 
     assert get_error(submit_offer(client, post)) == (403, "profile_incomplete")
+
+
+def test_offer_in_flight_during_account_deletion_is_refused(post, other_user):
+    update_user(other_user, deleted_at=timezone.now())
+
+    with pytest.raises(NotAuthenticatedError):
+        create_conversation(post, other_user)
 
 
 def test_offer_on_a_removed_post_is_gone(other_client):
