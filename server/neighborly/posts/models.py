@@ -14,6 +14,8 @@ from neighborly.geo.points import Point
 TITLE_MIN_LENGTH = 5
 TITLE_MAX_LENGTH = 80
 BODY_MAX_LENGTH = 1000
+# Both databases have this collation. Under MariaDB's default, any emoji matches any other.
+SEARCH_COLLATION = "utf8mb4_unicode_520_ci"
 PUBLIC_SLUG_LENGTH = 10
 # Lowercase only, because the column's collation ignores case.
 PUBLIC_SLUG_ALPHABET = "abcdefghijkmnpqrstuvwxyz23456789"
@@ -53,8 +55,8 @@ class Post(models.Model):
     )
 
     category = models.CharField(max_length=8, choices=PostCategory)
-    title = models.CharField(max_length=TITLE_MAX_LENGTH)
-    body = models.CharField(max_length=BODY_MAX_LENGTH, blank=True)
+    title = models.CharField(max_length=TITLE_MAX_LENGTH, db_collation=SEARCH_COLLATION)
+    body = models.CharField(max_length=BODY_MAX_LENGTH, blank=True, db_collation=SEARCH_COLLATION)
     needed_by = models.DateField(null=True, blank=True)
 
     lat = models.FloatField()

@@ -73,8 +73,13 @@ class Migration(migrations.Migration):
                         max_length=8,
                     ),
                 ),
-                ("title", models.CharField(max_length=80)),
-                ("body", models.CharField(blank=True, max_length=1000)),
+                ("title", models.CharField(db_collation="utf8mb4_unicode_520_ci", max_length=80)),
+                (
+                    "body",
+                    models.CharField(
+                        blank=True, db_collation="utf8mb4_unicode_520_ci", max_length=1000
+                    ),
+                ),
                 ("needed_by", models.DateField(blank=True, null=True)),
                 ("lat", models.FloatField()),
                 ("lng", models.FloatField()),
