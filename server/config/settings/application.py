@@ -28,6 +28,7 @@ MIDDLEWARE = [
     "neighborly.core.request_logging.RequestLoggingMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "neighborly.api.middleware.NoStoreMiddleware",
     "neighborly.api.middleware.BodySizeLimitMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.locale.LocaleMiddleware",

@@ -1,12 +1,10 @@
 from django.http import HttpRequest, JsonResponse
-from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_GET
 
 from dev.demo.users import select_demo_users
 
 
 @require_GET
-@never_cache
 def list_demo_logins(request: HttpRequest) -> JsonResponse:
     logins = [
         {"displayName": user.display_name, "phoneE164": user.phone_e164}

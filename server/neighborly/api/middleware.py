@@ -30,3 +30,18 @@ class BodySizeLimitMiddleware:
             message = f"Content-Length must be at most {max_bytes}, got {content_length}"
             return build_error_response(PayloadTooLargeError(message))
         return self.get_response(request)
+
+
+class NoStoreMiddleware:
+    """Forbids caching, unless the view has set Cache-Control itself.
+
+    A phone's HTTP client would otherwise keep responses on disk, also after sign-out.
+    """
+
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponse]) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponse:
+        response = self.get_response(request)
+        response.setdefault("Cache-Control", "no-store")
+        return response

@@ -5,7 +5,6 @@ from typing import Any
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.utils import translation
-from django.utils.cache import add_never_cache_headers
 
 CONTENT_SECURITY_POLICY = "default-src 'self'; script-src 'none'; base-uri 'none'"
 
@@ -23,8 +22,6 @@ def public_page(view: Callable[..., HttpResponse]) -> Callable[..., HttpResponse
             response = view(request, **kwargs)
         response["Content-Language"] = language
         response["Content-Security-Policy"] = CONTENT_SECURITY_POLICY
-        # A cached page would outlive the removal of its post or email address.
-        add_never_cache_headers(response)
         return response
 
     return render_page
