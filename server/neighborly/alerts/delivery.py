@@ -6,7 +6,7 @@ from django.utils.translation import gettext
 from neighborly.alerts.models import NearbyAlert
 from neighborly.chat.selectors import get_unread_count
 from neighborly.notifications.mail import build_user_mail, send_mail_once
-from neighborly.notifications.push_deduplication import send_push_once
+from neighborly.notifications.push import send_push_once
 from neighborly.notifications.selectors import find_confirmed_email_address
 from neighborly.posts.labels import get_category_label
 

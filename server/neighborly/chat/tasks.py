@@ -6,8 +6,7 @@ from neighborly.accounts.selectors import is_blocked_between
 from neighborly.chat.models import Message, MessageType
 from neighborly.chat.push_text import build_push_text
 from neighborly.chat.selectors import get_unread_count
-from neighborly.notifications.push import PUSH_TASK_OPTIONS
-from neighborly.notifications.push_deduplication import send_push_once
+from neighborly.notifications.push import PUSH_TASK_OPTIONS, send_push_once
 
 
 @shared_task(**PUSH_TASK_OPTIONS)

@@ -1,5 +1,5 @@
 import logging
-from typing import Any
+from typing import Any, TypedDict
 
 from celery import Task
 from celery.canvas import Signature
@@ -10,6 +10,12 @@ from redis import RedisError
 from neighborly.core.redis_client import apply_circuit_breaker
 
 logger = logging.getLogger(__name__)
+
+
+class RetryOptions(TypedDict):
+    autoretry_for: tuple[type[Exception], ...]
+    retry_backoff: int
+    max_retries: int
 
 
 def enqueue_on_commit(task: Task, *, countdown_seconds: int = 0, **kwargs: Any) -> None:

@@ -9,9 +9,9 @@ from django.core.mail import EmailMessage, EmailMultiAlternatives
 from django.db import OperationalError, transaction
 from django.template.loader import render_to_string
 
+from neighborly.core.task_queue import RetryOptions
 from neighborly.notifications.mail_tokens import build_unsubscribe_url
 from neighborly.notifications.models import EmailAddress, SentMail
-from neighborly.notifications.push import RetryOptions
 
 RETRY_BACKOFF_SECONDS = 30
 MAX_RETRY_COUNT = 6

@@ -1,12 +1,14 @@
 import logging
 from dataclasses import dataclass
-from typing import Any, Protocol, TypedDict
+from typing import Any, Protocol
 
 from django.conf import settings
 from django.db import OperationalError
+from django.db.models import QuerySet
 from django.utils.module_loading import import_string
 
 from neighborly.accounts.models import User
+from neighborly.core.task_queue import RetryOptions
 
 RETRY_BACKOFF_SECONDS = 5
 MAX_RETRY_COUNT = 5
@@ -20,12 +22,6 @@ class PushGatewayError(Exception):
 
 class PushTokenExpiredError(Exception):
     """The device no longer receives notifications at this token."""
-
-
-class RetryOptions(TypedDict):
-    autoretry_for: tuple[type[Exception], ...]
-    retry_backoff: int
-    max_retries: int
 
 
 # The options of a Celery task that calls `send_push`.
@@ -76,3 +72,21 @@ def send_push(*, user: User, title: str, body: str, path: str, badge: int) -> No
         logger.info("Clearing the expired push token of user %s", user.id)
         # Match on the token: the user may have registered a new one in the meantime.
         User.objects.filter(push_token=user.push_token).update(push_token=None)
+
+
+def send_push_once(
+    source_rows: QuerySet, *, user: User, title: str, body: str, path: str, badge: int
+) -> None:
+    """Call `send_push` unless `is_push_sent` is set. PushGatewayError leaves it unset.
+
+    `source_rows` selects the one message or alert that the notification is about.
+    """
+    # The conditional update admits one of several concurrent runs.
+    if not source_rows.filter(is_push_sent=False).update(is_push_sent=True):
+        return
+
+    try:
+        send_push(user=user, title=title, body=body, path=path, badge=badge)
+    except PushGatewayError:
+        source_rows.update(is_push_sent=False)
+        raise
