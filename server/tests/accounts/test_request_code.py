@@ -5,15 +5,21 @@ import pytest
 
 from dev.recorder import sms_recorder
 from neighborly.accounts.models import VerificationCode
+from neighborly.accounts.services.code_requests import CLIENT_ADDRESS_LIMITS
 from neighborly.accounts.verification_codes import generate_code, hash_code
+from neighborly.core.rate_limits import enforce_rate_limit
 from neighborly.core.redis_client import get_redis_client
 from tests.support.api import get_error
 from tests.support.sign_in import PHONE_E164, get_latest_sms_text, receive_code, request_code
 
+OTHER_PHONE_E164 = "+972522345678"
 
-def request_codes_for_distinct_numbers(indexes):
-    for index in indexes:
-        receive_code(f"+9725240{index:05d}")
+
+def consume_address_limits(code_count):
+    """Count codes against the test client's address, which is faster than requesting them."""
+    for _ in range(code_count):
+        for limit in CLIENT_ADDRESS_LIMITS:
+            enforce_rate_limit(limit, "127.0.0.1")
 
 
 def request_codes_at_interval(clock, *, code_count, interval):
@@ -105,31 +111,33 @@ def test_number_is_limited_to_ten_codes_per_day(clock):
 
 
 def test_address_is_limited_to_60_codes_per_hour():
-    request_codes_for_distinct_numbers(range(60))
+    consume_address_limits(59)
+    receive_code(OTHER_PHONE_E164)
 
     assert get_error(request_code()) == (429, "rate_limited")
 
 
 def test_address_limit_does_not_affect_another_address():
-    request_codes_for_distinct_numbers(range(60))
+    consume_address_limits(60)
 
     assert request_code(REMOTE_ADDR="192.0.2.7").status_code == 200
 
 
 def test_address_is_limited_to_200_codes_per_day(clock):
-    for first_index in range(0, 200, 50):
-        request_codes_for_distinct_numbers(range(first_index, first_index + 50))
+    for code_count in (50, 50, 50, 49):
+        consume_address_limits(code_count)
         clock.shift(timedelta(hours=2))
+    receive_code(OTHER_PHONE_E164)
 
     assert get_error(request_code()) == (429, "rate_limited")
 
 
 def test_total_is_limited_to_the_daily_limit_setting(settings):
-    settings.SMS_DAILY_LIMIT = 2
-    request_codes_for_distinct_numbers(range(2))
+    settings.SMS_DAILY_LIMIT = 1
+    receive_code(OTHER_PHONE_E164)
 
     assert get_error(request_code(REMOTE_ADDR="192.0.2.7")) == (429, "rate_limited")
-    assert len(sms_recorder.list_records()) == 2
+    assert len(sms_recorder.list_records()) == 1
 
 
 def test_limits_fail_closed_without_redis(redis_outage):

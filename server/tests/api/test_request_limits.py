@@ -2,6 +2,7 @@ from io import BytesIO
 
 import pytest
 
+from neighborly.core.rate_limits import RateLimit
 from tests.support.api import get_error
 
 MAX_JSON_BYTES = 64 * 1024
@@ -9,9 +10,9 @@ MAX_WRITES_PER_MINUTE = 120
 
 
 @pytest.fixture
-def throttled_client(api_client, clock):
-    for _ in range(MAX_WRITES_PER_MINUTE):
-        assert api_client.patch("/me", {}).status_code == 200
+def throttled_client(api_client, monkeypatch):
+    monkeypatch.setattr("neighborly.api.throttling.WRITE_LIMIT", RateLimit("write", "1/hour"))
+    api_client.patch("/me", {})
     return api_client
 
 
@@ -45,8 +46,11 @@ def test_chunked_body_is_refused_instead_of_ignored(api_client):
     assert get_error(response) == (400, "validation_failed")
 
 
-def test_writes_over_the_limit_are_refused(throttled_client):
-    assert get_error(throttled_client.patch("/me", {})) == (429, "rate_limited")
+def test_writes_over_the_limit_are_refused(api_client, clock):
+    for _ in range(MAX_WRITES_PER_MINUTE):
+        assert api_client.patch("/me", {}).status_code == 200
+
+    assert get_error(api_client.patch("/me", {})) == (429, "rate_limited")
 
 
 def test_write_limit_does_not_affect_reads(throttled_client):

@@ -27,8 +27,8 @@ def shared_server(django_db_setup):
 
 @pytest.fixture
 def start_server(exit_stack):
-    """`start_server(port=None, **variables)` returns a Server that runs until the test ends."""
-    return lambda **options: exit_stack.enter_context(run_server(**options))
+    """`start_server(**variables)` returns a Server that runs until the test ends."""
+    return lambda **variables: exit_stack.enter_context(run_server(**variables))
 
 
 @pytest.fixture

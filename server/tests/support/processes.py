@@ -26,9 +26,9 @@ class Server:
 
 
 @contextmanager
-def run_server(port=None, **variables):
-    """Run uvicorn on `port` or a free one. `variables` override its environment."""
-    port = port or find_free_port()
+def run_server(**variables):
+    """Run uvicorn on a free port. `variables` override its environment."""
+    port = find_free_port()
     url = f"http://127.0.0.1:{port}"
     arguments = ["uvicorn", "config.asgi:application", f"--port={port}"]
     with _run_module(arguments, {"PUBLIC_URL": url, **variables}) as process:

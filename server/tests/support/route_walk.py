@@ -25,6 +25,7 @@ class RouteWalk:
         self._subject = subject
         self._viewer_client = create_api_client(viewer)
         self._subject_client = create_api_client(subject)
+        self._visitor_client = APIClient()
         self._run_on_commit = run_on_commit
 
     def call_all_routes(self, *, chosen_point):
@@ -118,7 +119,7 @@ class RouteWalk:
 
     def _send(self, method, path, body=None):
         response = self._request_successfully(self._viewer_client, method, path, body)
-        visitor_response = getattr(APIClient(), method)(path, body)
+        visitor_response = getattr(self._visitor_client, method)(path, body)
         self.responses += [response, visitor_response]
         return response
 
