@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { LanguageProvider } from './LanguageProvider';
+import { ModalQueueProvider } from './ModalQueueProvider';
 import { QueryProvider } from './QueryProvider';
 import { ServicesProvider } from './ServicesProvider';
 import { SessionProvider } from './SessionProvider';
@@ -15,7 +16,9 @@ export function AppProviders({ services, children }) {
           <LanguageProvider>
             <QueryProvider>
               <SessionProvider>
-                <ToastProvider>{children}</ToastProvider>
+                <ToastProvider>
+                  <ModalQueueProvider>{children}</ModalQueueProvider>
+                </ToastProvider>
               </SessionProvider>
             </QueryProvider>
           </LanguageProvider>

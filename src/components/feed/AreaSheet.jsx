@@ -33,17 +33,19 @@ export function AreaSheet({ onClose }) {
   }
 
   function openPicker() {
-    // A position that arrives late would close the sheet, and the picker with it.
+    // A position that arrives late would close the picker.
     locateUser.reset();
     setIsPickerOpen(true);
   }
 
-  // The sheet stays open, because iOS cannot dismiss it together with the picker above it.
-  function handleHomePointSaved() {
-    setPreferredSource('home');
-    setIsPickerOpen(false);
+  if (isPickerOpen) {
+    return (
+      <HomePointPicker
+        onSaved={() => selectSource('home')}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    );
   }
-
   return (
     <BottomSheet title={t('feed.area.title')} onClose={onClose}>
       <ListCard role="radiogroup" aria-label={t('feed.area.title')}>
@@ -71,9 +73,6 @@ export function AreaSheet({ onClose }) {
         variant="secondary"
         onPress={openPicker}
       />
-      {isPickerOpen && (
-        <HomePointPicker onSaved={handleHomePointSaved} onClose={() => setIsPickerOpen(false)} />
-      )}
     </BottomSheet>
   );
 }

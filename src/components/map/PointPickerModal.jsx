@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { APPROXIMATE_AREA_RADIUS_KM } from '../../constants/map';
@@ -9,6 +9,7 @@ import { usePointSelection } from '../../hooks/map/usePointSelection';
 import { useServices } from '../../providers/ServicesProvider';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { LocationNotice } from '../location/LocationNotice';
+import { AppModal } from '../ui/AppModal';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
@@ -39,13 +40,8 @@ export function PointPickerModal({
   const [isStepperShown, setIsStepperShown] = useState(false);
 
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <View onAccessibilityEscape={onClose} className="flex-1 bg-background">
+    <AppModal onClose={onClose}>
+      <View className="flex-1 bg-background">
         <View className="flex-1">
           <SelectionMap selection={selection} pinIcon={PIN_ICONS[purpose]} />
           <MapButton
@@ -99,7 +95,7 @@ export function PointPickerModal({
           </View>
         </View>
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { MODAL_DISMISS_DELAY_MS } from '../../providers/ModalQueueProvider';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { ListCard } from './ListCard';
 import { ListRow } from './ListRow';
-
-// iOS refuses to present a modal or a picker while the previous modal is being dismissed.
-const DISMISS_DELAY_MS = 150;
 
 /** `actions` are ListRow props. The sheet closes before the chosen `onPress` runs. */
 export function ActionSheet({ actions, ...sheetProps }) {
@@ -14,7 +12,7 @@ export function ActionSheet({ actions, ...sheetProps }) {
 
   function runAction(action) {
     sheetProps.onClose();
-    setTimeout(() => action.onPress(), DISMISS_DELAY_MS);
+    setTimeout(() => action.onPress(), MODAL_DISMISS_DELAY_MS);
   }
 
   return (

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_MARGIN } from '../../constants/theme';
+import { AppModal } from './AppModal';
 import { Headline } from './Headline';
 import { SlideIn } from './SlideIn';
 
@@ -23,7 +24,7 @@ export function BottomSheet({ title, message, isScrollable = true, onClose, chil
   );
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <AppModal onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 bg-backdrop" style={{ paddingTop: insets.top }}>
           <Pressable
@@ -33,10 +34,7 @@ export function BottomSheet({ title, message, isScrollable = true, onClose, chil
             className="min-h-11 grow"
           />
           <SlideIn startOffset={240} style={{ flexShrink: 1 }}>
-            <View
-              onAccessibilityEscape={onClose}
-              className="shrink rounded-t-sheet bg-surface pt-6"
-            >
+            <View className="shrink rounded-t-sheet bg-surface pt-6">
               {isScrollable ? (
                 <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
                   {content}
@@ -48,6 +46,6 @@ export function BottomSheet({ title, message, isScrollable = true, onClose, chil
           </SlideIn>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
