@@ -25,7 +25,7 @@ function getDemoCenter() {
   return { lat, lng };
 }
 
-function subscribeToConnectivity(_apiUrl, listener) {
+function subscribeToConnectivity(listener) {
   const controller = new AbortController();
   for (const eventName of ['online', 'offline']) {
     window.addEventListener(eventName, () => listener(navigator.onLine), {

@@ -1,17 +1,28 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
-/** Calls `listener(isOnline)` on each change, and returns the unsubscribe function. */
-export function subscribeToConnectivity(apiUrl, listener) {
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityMethod: 'GET',
-    // Any response proves that the server is reachable, including a 503 for one dependency.
-    reachabilityTest: async () => true,
-    useNativeReachability: false,
+/**
+ * Calls `listener(isOnline)` on each change, and returns the unsubscribe function.
+ *
+ * `isInternetReachable` is ignored: it is false after one slow probe, and on Android on any network
+ * that blocks Google's probe, although requests to the server still succeed.
+ */
+export function subscribeToConnectivity(listener) {
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  // `isConnected` is null until the first check completes.
+  const unsubscribe = NetInfo.addEventListener(({ isConnected }) =>
+    listener(isConnected !== false),
+  );
+  // iOS reports no network change that happens while the app is in the background.
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') {
+      NetInfo.refresh();
+    }
   });
 
-  // Both fields are null until the first check completes.
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    listener(isConnected !== false && isInternetReachable !== false),
-  );
+  return () => {
+    unsubscribe();
+    appStateSubscription.remove();
+  };
 }

@@ -16,8 +16,8 @@ export function QueryProvider({ children }) {
   }, [apiUrl]);
 
   useEffect(
-    () => subscribeToConnectivity(apiUrl, (isOnline) => onlineManager.setOnline(isOnline)),
-    [apiUrl, subscribeToConnectivity],
+    () => subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline)),
+    [subscribeToConnectivity],
   );
 
   useEffect(() => {

@@ -1,36 +1,37 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { subscribeToConnectivity } from '../../src/device/connectivity';
-import { API_URL } from '../support/fakeServices';
 
-test("probes the app's own server", () => {
-  subscribeToConnectivity(API_URL, jest.fn());
+test("disables NetInfo's probe of a Google URL", () => {
+  subscribeToConnectivity(jest.fn());
 
-  expect(configure.mock.lastCall[0]).toMatchObject({
-    reachabilityUrl: `${API_URL}/health`,
-    useNativeReachability: false,
-  });
-});
+  const [{ reachabilityShouldRun }] = configure.mock.lastCall;
 
-test('counts a 503 response as reachable', async () => {
-  subscribeToConnectivity(API_URL, jest.fn());
-
-  const [{ reachabilityTest }] = configure.mock.lastCall;
-
-  expect(await reachabilityTest({ status: 503 })).toBe(true);
+  expect(reachabilityShouldRun()).toBe(false);
 });
 
 test.each([
   [{ isConnected: true, isInternetReachable: true }, true],
   [{ isConnected: null, isInternetReachable: null }, true],
-  [{ isConnected: true, isInternetReachable: false }, false],
+  [{ isConnected: true, isInternetReachable: false }, true],
   [{ isConnected: false, isInternetReachable: null }, false],
 ])('reports %j as isOnline %s', (networkState, expectedIsOnline) => {
   const listener = jest.fn();
-  subscribeToConnectivity(API_URL, listener);
+  subscribeToConnectivity(listener);
   const [emitNetworkState] = addEventListener.mock.lastCall;
 
   emitNetworkState(networkState);
 
   expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+});
+
+test('reads the network state again on return to the foreground', () => {
+  subscribeToConnectivity(jest.fn());
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  emitAppState('background');
+  emitAppState('active');
+
+  expect(refresh).toHaveBeenCalledTimes(1);
 });

@@ -45,7 +45,7 @@ export async function renderApp({
   const services = {
     ...createFakeDeviceServices(),
     createSocket: socketServer.createSocket,
-    subscribeToConnectivity(_apiUrl, listener) {
+    subscribeToConnectivity(listener) {
       connectivityListener = listener;
       listener(isOnline);
       return () => {};
