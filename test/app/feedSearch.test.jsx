@@ -41,6 +41,15 @@ test('opens with the keyboard and its search key', async () => {
   expect(getSearchField().props).toMatchObject({ autoFocus: true, enterKeyHint: 'search' });
 });
 
+test('releases the space of the keyboard when it closes', async () => {
+  await openSearch();
+  expect(screen.getByTestId('keyboard-spacer')).toHaveProp('behavior', 'padding');
+
+  await pressButton('Close search');
+
+  expect(screen.queryByTestId('keyboard-spacer')).toBeNull();
+});
+
 test('sends one trimmed query after a pause in typing', async () => {
   const app = await openSearch();
 

@@ -11,9 +11,9 @@ export default function FeedScreen() {
   return (
     <Screen>
       <FeedHeader search={search} />
-      <KeyboardAvoidingView behavior="padding" enabled={search.isOpen} style={{ flex: 1 }}>
-        <FeedList searchQuery={search.searchQuery} />
-      </KeyboardAvoidingView>
+      <FeedList searchQuery={search.searchQuery} />
+      {/* A spacer as tall as the keyboard. With `enabled={false}` it would keep its last padding. */}
+      {search.isOpen && <KeyboardAvoidingView testID="keyboard-spacer" behavior="padding" />}
     </Screen>
   );
 }
