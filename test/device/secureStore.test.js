@@ -3,6 +3,7 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { secureStore } from '../../src/device/secureStore';
 
 jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
   getItemAsync: jest.fn(),
   setItemAsync: jest.fn(),
   deleteItemAsync: jest.fn(),
@@ -14,10 +15,12 @@ test('reads from expo-secure-store', async () => {
   expect(await secureStore.getItem('key')).toBe('value');
 });
 
-test('writes to expo-secure-store', async () => {
+test('writes an item that stays on this phone and is readable while it is locked', async () => {
   await secureStore.setItem('key', 'value');
 
-  expect(setItemAsync).toHaveBeenCalledWith('key', 'value');
+  expect(setItemAsync).toHaveBeenCalledWith('key', 'value', {
+    keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
+  });
 });
 
 test('deletes from expo-secure-store', async () => {
