@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { formatRelativeTime } from '../../utils/dates';
 import { formatDistance } from '../../utils/postLabels';
 import { CategoryTag } from '../posts/CategoryTag';
 import { NeededByTag } from '../posts/NeededByTag';
-import { AppText } from '../ui/AppText';
+import { PostTagRow } from '../posts/PostTagRow';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { IconLabel } from '../ui/IconLabel';
@@ -15,15 +14,10 @@ import { UserText } from '../ui/UserText';
 export function PostCard({ post }) {
   return (
     <Card onPress={() => router.navigate(`/posts/${post.id}`)} className="gap-2.5">
-      <View className="flex-row flex-wrap items-start gap-x-1.5">
-        <View className="min-w-[60%] flex-1 flex-row flex-wrap gap-1.5">
-          <CategoryTag category={post.category} />
-          <NeededByTag neededBy={post.neededBy} />
-        </View>
-        <AppText variant="caption" color="muted" className="pt-[5px]">
-          {formatRelativeTime(post.createdAt)}
-        </AppText>
-      </View>
+      <PostTagRow createdAt={post.createdAt}>
+        <CategoryTag category={post.category} />
+        <NeededByTag neededBy={post.neededBy} />
+      </PostTagRow>
       <View className="gap-1">
         <UserText variant="heading">{post.title}</UserText>
         {post.body !== '' && (

@@ -14,7 +14,8 @@ export function BlockedUserCard({ user, onUnblock }) {
 
   return (
     <Card className="flex-row flex-wrap items-center justify-end gap-3">
-      <View className="shrink grow flex-row items-center gap-3">
+      {/* With `shrink`, Yoga would give this view a basis of 0, and the button would never wrap. */}
+      <View className="max-w-full grow flex-row items-center gap-3">
         <Avatar user={user} />
         <UserText weight="medium" align="start" className="shrink">
           {name}

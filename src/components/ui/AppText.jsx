@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { Text } from 'react-native';
 
+import { MAX_FONT_SCALE, MAX_TITLE_FONT_SCALE } from '../../constants/theme';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { getLayoutDirection } from '../../utils/direction';
 
 const VARIANTS = {
-  display: { className: 'text-display', weight: 'bold' },
-  title: { className: 'text-title', weight: 'bold' },
+  display: { className: 'text-display', weight: 'bold', maxFontScale: MAX_TITLE_FONT_SCALE },
+  title: { className: 'text-title', weight: 'bold', maxFontScale: MAX_TITLE_FONT_SCALE },
   heading: { className: 'text-heading', weight: 'medium' },
   body: { className: 'text-body', weight: 'regular' },
   label: { className: 'text-label', weight: 'medium' },
@@ -43,6 +44,7 @@ export function AppText({
         ALIGN_CLASSES[align],
         className,
       )}
+      maxFontSizeMultiplier={VARIANTS[variant].maxFontScale ?? MAX_FONT_SCALE}
       style={{ color: colors[color], writingDirection: direction }}
       {...props}
     />

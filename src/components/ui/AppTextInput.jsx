@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { TextInput } from 'react-native';
 
+import { MAX_FONT_SCALE } from '../../constants/theme';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { getContentDirection, getInputDirectionStyle } from '../../utils/direction';
 
@@ -17,6 +18,7 @@ export function AppTextInput({
     <TextInput
       value={value}
       placeholderTextColor={colors.muted}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       cursorColor={colors.accent}
       className={clsx('font-heebo text-input text-foreground', className)}
       style={getInputDirectionStyle(direction)}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_TITLE_FONT_SCALE } from '../../constants/theme';
 import { navigateBack } from '../../utils/navigation';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -18,7 +19,12 @@ export function ScreenHeader({ title, isModal = false, onBack = navigateBack, ch
       />
       <View className="flex-1">
         {title && (
-          <AppText role="heading" variant="heading" align="center">
+          <AppText
+            role="heading"
+            variant="heading"
+            align="center"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 export function TabHeader({ title, children }) {
   return (
     <View className="min-h-[68px] flex-row flex-wrap content-center items-center justify-between gap-2 px-4 py-3">
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="display">
         {title}
       </AppText>
       {children}

@@ -9,7 +9,7 @@ export function Tag({ label, icon, tone = 'neutral' }) {
 
   return (
     <View
-      className="min-h-[26px] max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-0.5"
+      className="min-h-[26px] max-w-full flex-row items-center gap-1 rounded-field px-2.5 py-0.5"
       style={{ backgroundColor: colors[`${tone}-soft`] }}
     >
       {icon && <Icon name={icon} size={14} color={tone} />}
