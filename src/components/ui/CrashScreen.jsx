@@ -1,5 +1,3 @@
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCrashRecovery } from '../../hooks/useCrashRecovery';
@@ -12,8 +10,6 @@ export function CrashScreen({ retry }) {
   const { t } = useTranslation();
   const recoverFromCrash = useCrashRecovery(retry);
 
-  useEffect(() => hideSplashScreen(), []);
-
   return (
     <Screen>
       <EmptyState
@@ -22,7 +18,7 @@ export function CrashScreen({ retry }) {
         title={t('states.crashTitle')}
         message={t('states.crashMessage')}
       >
-        <Button label={t('actions.goToFeed')} onPress={recoverFromCrash} />
+        <Button label={t('actions.continue')} onPress={recoverFromCrash} />
       </EmptyState>
     </Screen>
   );
