@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { BottomTabBarHeightCallbackContext } from 'expo-router/js-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { SHADOWS } from '../../constants/theme';
 import { AppText } from './AppText';
@@ -10,6 +10,8 @@ import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 
 const MIN_BOTTOM_MARGIN = 12;
+// iOS has no trait for 'tablist' or 'tab'. VoiceOver announces tabs only inside a 'tabbar'.
+const ROLE_PROPS = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 /** Reads `title`, `iconName` and `tabBarBadge` from each tab's options. */
 export function FloatingTabBar({ state, descriptors, navigation, insets }) {
@@ -27,7 +29,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }) {
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
     >
       <View
-        role="tablist"
+        {...ROLE_PROPS}
         className="min-h-[68px] flex-row rounded-full border border-border bg-surface p-1.5"
         style={SHADOWS.floating}
       >

@@ -18,7 +18,7 @@ export function FormContent({ footer, hasFooterBorder, children }) {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1 }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
       >
         <View className="grow gap-4 px-4 pb-4">{children}</View>
       </KeyboardAwareScrollView>

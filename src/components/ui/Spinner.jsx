@@ -7,5 +7,6 @@ export function Spinner({ color = 'accent' }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
 
-  return <ActivityIndicator aria-label={t('states.loading')} color={colors[color]} />;
+  // ActivityIndicator ignores aria-label.
+  return <ActivityIndicator accessibilityLabel={t('states.loading')} color={colors[color]} />;
 }

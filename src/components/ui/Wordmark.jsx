@@ -7,7 +7,14 @@ export function Wordmark({ align }) {
   const { t } = useTranslation();
 
   return (
-    <AppText role="heading" variant="title" color="accent" align={align} maxFontSizeMultiplier={1}>
+    <AppText
+      testID="wordmark"
+      role="heading"
+      variant="title"
+      color="accent"
+      align={align}
+      maxFontSizeMultiplier={1}
+    >
       {t('app.nameStart')} <Text className="font-heebo">{t('app.nameEnd')}</Text>
     </AppText>
   );
