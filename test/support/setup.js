@@ -22,7 +22,8 @@ jest.mock('@react-native-vector-icons/ionicons', () =>
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 
-failOnConsole();
+// NativeWind reports a class that remounts its component through console.log.
+failOnConsole({ shouldFailOnLog: true });
 
 beforeEach(async () => {
   jest.clearAllMocks();
