@@ -1,4 +1,4 @@
-import { createOfferScenario } from '../support/api';
+import { callApi, createOfferScenario } from '../support/api';
 import {
   createNumberedTexts,
   getChatPath,
@@ -18,7 +18,7 @@ async function openLongChat(openApp) {
   const page = await openApp({ user: requester, path: getChatPath(conversation) });
   await expect(page.getByText('Message 50')).toBeInViewport();
   await page.waitForTimeout(INITIAL_SCROLL_DURATION_MS);
-  return { page, helper, conversation };
+  return { page, requester, helper, conversation };
 }
 
 test('prepends older history without moving the visible messages', async ({ openApp }) => {
@@ -71,6 +71,17 @@ test('scrolls to a message that is sent from older history', async ({ openApp })
   await submitMessage(page, 'One more thing');
 
   await expect(page.getByLabel(/^You: One more thing/)).toBeInViewport({ ratio: 1 });
+});
+
+test('follows a burst of messages and marks them read', async ({ openApp }) => {
+  const { page, requester, helper, conversation } = await openLongChat(openApp);
+
+  await sendMessages(helper, conversation, createNumberedTexts('Burst', 15));
+
+  await expect(page.getByText('Burst 15')).toBeInViewport({ ratio: 1 });
+  await expect
+    .poll(() => callApi(requester, 'GET', '/conversations/unread-count'))
+    .toEqual({ unreadCount: 0 });
 });
 
 test('syncs several pages of messages that arrived while offline', async ({ openApp }) => {

@@ -83,12 +83,12 @@ defineScreenshots('Read-only chats', async ({ openApp, captureScreen, t, languag
   await getButton(page, t('chat.actions.confirmDiscard')).click();
 
   await callApi(requester, 'PUT', `/me/blocks/${helper.id}`);
-  await page.reload();
+  await page.goto(getChatPath(conversation));
   await page.getByText(t('chat.readOnly.blocked')).waitFor();
   await captureScreen(page, 'chat-blocked');
 
   await callApi(helper, 'DELETE', '/me');
-  await page.reload();
+  await page.goto(getChatPath(conversation));
   await page.getByText(t('chat.readOnly.deleted')).waitFor();
   await captureScreen(page, 'chat-former-neighbor');
 });

@@ -5,9 +5,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChatOverlays } from '../../hooks/chat/useChatOverlays';
+import { useIsOtherUserTyping } from '../../hooks/chat/useIsOtherUserTyping';
 import { useMessageAnnouncements } from '../../hooks/chat/useMessageAnnouncements';
 import { useMessages } from '../../hooks/chat/useMessages';
-import { useIsOtherUserTyping } from '../../hooks/chat/useTypingHint';
 import { isFreshOffer } from '../../utils/conversationRules';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

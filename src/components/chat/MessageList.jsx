@@ -14,6 +14,8 @@ import { ScrollToEndButton } from './ScrollToEndButton';
 const VISIBLE_CONTENT_POSITION = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: END_THRESHOLD_RATIO,
+  // An animated scroll falls behind during a burst of messages or a keyboard resize.
+  animateAutoScrollToBottom: false,
 };
 
 // FlashList starts from an estimated offset, which only a scroll event corrects. This padding makes

@@ -4,7 +4,7 @@ import { useServices } from '../../providers/ServicesProvider';
 import { normalizeText } from '../../utils/text';
 import { getLengthError } from '../../utils/validation';
 import { useStoredState } from '../useStoredState';
-import { useTypingNotifier } from './useTypingHint';
+import { useTypingNotifier } from './useTypingNotifier';
 
 export function useComposer(conversationId) {
   const { outbox } = useRealtime();

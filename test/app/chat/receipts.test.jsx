@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { TYPING_THROTTLE_MS, TYPING_TIMEOUT_MS } from '../../../src/hooks/chat/useTypingHint';
+import { TYPING_TIMEOUT_MS } from '../../../src/hooks/chat/useIsOtherUserTyping';
+import { TYPING_THROTTLE_MS } from '../../../src/hooks/chat/useTypingNotifier';
 import { PING_INTERVAL_MS } from '../../../src/realtime/realtimeClient';
 import {
   createChatFixture,

@@ -1,8 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useRealtime } from '../../providers/RealtimeProvider';
 
-export const TYPING_THROTTLE_MS = 3000;
 export const TYPING_TIMEOUT_MS = 5000;
 
 /** Returns whether the other participant of `conversation` is typing. */
@@ -34,23 +33,4 @@ export function useIsOtherUserTyping({ id: conversationId, otherUser }) {
   }, [socketClient, conversationId, otherUser.id]);
 
   return isTyping;
-}
-
-/** Sends the current user's typing hint, at most once in TYPING_THROTTLE_MS. */
-export function useTypingNotifier(conversationId) {
-  const { socketClient } = useRealtime();
-  const lastSentAtMs = useRef(0);
-
-  return {
-    notifyTyping() {
-      if (Date.now() - lastSentAtMs.current >= TYPING_THROTTLE_MS) {
-        lastSentAtMs.current = Date.now();
-        socketClient.sendHint('typing', { conversationId });
-      }
-    },
-
-    resetThrottle() {
-      lastSentAtMs.current = 0;
-    },
-  };
 }
