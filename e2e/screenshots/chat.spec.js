@@ -40,6 +40,7 @@ defineScreenshots('Chat from offer to rating', async ({ openApp, captureScreen, 
   await submitMessage(page, content.unsentText, t('chat.composer.send'));
   await captureScreen(page, 'chat-offline');
   await page.context().setOffline(false);
+  await page.getByText(t('chat.deliveryStatus.sending')).waitFor({ state: 'hidden' });
 
   await callApi(helper, 'POST', `/posts/${post.id}/complete`);
   await page.getByRole('button', { name: t('chat.actions.rate'), exact: true }).waitFor();

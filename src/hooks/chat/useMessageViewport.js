@@ -13,8 +13,11 @@ export function useMessageViewport(rows) {
   const [lastViewableIndex, setLastViewableIndex] = useState(-1);
   const [viewedSequenceNumber, setViewedSequenceNumber] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
+  const [hasScrolled, setHasScrolled] = useState(false);
 
-  const viewableSequenceNumber = getLastSequenceNumber(rows.slice(0, lastViewableIndex + 1));
+  // The list opens at its end. Until a scroll event, FlashList's viewability is only an estimate.
+  const viewedRows = hasScrolled ? rows.slice(0, lastViewableIndex + 1) : rows;
+  const viewableSequenceNumber = getLastSequenceNumber(viewedRows);
   if (viewableSequenceNumber > viewedSequenceNumber) {
     setViewedSequenceNumber(viewableSequenceNumber);
   }
@@ -26,6 +29,7 @@ export function useMessageViewport(rows) {
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     setIsAtEnd(distanceToEnd <= layoutMeasurement.height * END_THRESHOLD_RATIO);
+    setHasScrolled(true);
   }
 
   return { viewedSequenceNumber, isAtEnd, handleViewableItemsChanged, handleScroll };
