@@ -1,5 +1,6 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+
+import { toIsoDate } from '../../src/utils/neededBy';
 
 export function DatePicker({ value, minimumDate, onSelect }) {
   function handleChange({ target }) {
@@ -11,8 +12,8 @@ export function DatePicker({ value, minimumDate, onSelect }) {
   return (
     <input
       type="date"
-      defaultValue={format(value, 'yyyy-MM-dd')}
-      min={format(minimumDate, 'yyyy-MM-dd')}
+      defaultValue={toIsoDate(value)}
+      min={toIsoDate(minimumDate)}
       onChange={handleChange}
       className="rounded-field bg-surface-muted p-4 font-heebo text-input text-foreground"
     />

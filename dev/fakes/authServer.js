@@ -5,7 +5,7 @@ function generateCode() {
 }
 
 /**
- * An in-memory stand-in for the two sign-in calls, which both return `[status, body]`.
+ * An in-memory fake of the two sign-in calls, which both return `[status, body]`.
  * It prints each code with `logger.info`, and accepts it once, as a session of `user`.
  */
 export function createFakeAuthServer({ user, logger }) {

@@ -11,5 +11,6 @@ export const TEXT_LIMITS = {
 
 export const RADIUS_OPTIONS_KM = [1, 3, 5, 10];
 export const DEFAULT_RADIUS_KM = 3;
+export const MAX_RADIUS_KM = Math.max(...RADIUS_OPTIONS_KM);
 export const VERIFICATION_CODE_LENGTH = 6;
 export const MAX_STAR_COUNT = 5;

@@ -16,7 +16,7 @@ export const queryKeys = {
   posts: ['posts'],
   feed: (filters) => ['posts', 'feed', filters],
   pins: (filters) => ['posts', 'pins', filters],
-  myPosts: (status) => ['posts', 'mine', status],
+  myPosts: (status) => ['posts', 'own', status],
   post: (postId) => ['posts', 'detail', postId],
 
   conversations: ['conversations'],

@@ -1,4 +1,4 @@
-import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+import { daysInWeek, secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
@@ -11,7 +11,6 @@ import i18next, { t } from 'i18next';
 
 const DATE_LOCALES = { en: enUS, he };
 const HOURS_PER_DAY = 24;
-const DAYS_PER_WEEK = 7;
 
 /** `formatName` is a key under `dateFormats` in the translations. */
 export function formatDate(date, formatName) {
@@ -45,7 +44,7 @@ export function formatRelativeTime(date) {
   if (hourCount < HOURS_PER_DAY || dayCount === 0) {
     return t('time.hoursAgo', { count: hourCount });
   }
-  if (dayCount < DAYS_PER_WEEK) {
+  if (dayCount < daysInWeek) {
     return t('time.daysAgo', { count: dayCount });
   }
   return formatCalendarDate(date);

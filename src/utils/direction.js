@@ -15,3 +15,8 @@ export function getContentDirection(text) {
 export function getInputDirectionStyle(direction) {
   return { textAlign: direction === 'rtl' ? 'right' : 'left', writingDirection: direction };
 }
+
+/** For a row that is never mirrored, such as a phone number or a code. */
+export function getLeftToRightRowStyle() {
+  return { flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row' };
+}

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { RADIUS_OPTIONS_KM } from '../constants/limits';
+import { MAX_RADIUS_KM } from '../constants/limits';
 
 /** Returns the `{title, message}` that says why no post is listed. */
 export function getEmptyFeedText({ radiusKm, category, searchQuery }) {
@@ -18,9 +18,8 @@ export function getEmptyFeedText({ radiusKm, category, searchQuery }) {
       message: t('feed.empty.categoryMessage', { radiusKm, category: categoryName }),
     };
   }
-  const hasWiderRadius = RADIUS_OPTIONS_KM.some((optionKm) => optionKm > radiusKm);
   return {
     title,
-    message: hasWiderRadius ? t('feed.empty.message') : t('feed.empty.maxRadiusMessage'),
+    message: radiusKm < MAX_RADIUS_KM ? t('feed.empty.message') : t('feed.empty.maxRadiusMessage'),
   };
 }

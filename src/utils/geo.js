@@ -38,10 +38,10 @@ export function offsetPoint(point, { northKm, eastKm }) {
 }
 
 /** A planar approximation, accurate for nearby points only. */
-export function estimateDistanceKm(first, second) {
+export function estimateDistanceKm(origin, target) {
   return Math.hypot(
-    (first.lat - second.lat) * KM_PER_LATITUDE_DEGREE,
-    (first.lng - second.lng) * getKmPerLongitudeDegree(first),
+    (origin.lat - target.lat) * KM_PER_LATITUDE_DEGREE,
+    (origin.lng - target.lng) * getKmPerLongitudeDegree(origin),
   );
 }
 

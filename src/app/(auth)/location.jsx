@@ -15,36 +15,36 @@ import { getErrorMessage } from '../../utils/errorMessages';
 
 export default function LocationScreen() {
   const { t } = useTranslation();
-  const locateUser = useLocateUser();
-  const updateUser = useUpdateCurrentUser();
+  const locateMutation = useLocateUser();
+  const updateMutation = useUpdateCurrentUser();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const hasLocateFailed = locateUser.data?.point === null;
+  const hasLocateFailed = locateMutation.data?.point === null;
 
   function saveCurrentPoint() {
-    updateUser.reset();
-    locateUser.mutate(undefined, {
-      onSuccess: ({ point }) => point && updateUser.mutate({ homePoint: point }),
+    updateMutation.reset();
+    locateMutation.mutate(undefined, {
+      onSuccess: ({ point }) => point && updateMutation.mutate({ homePoint: point }),
     });
   }
 
   function openPicker() {
     // A position that arrives late must not end this step while the user is choosing a point.
-    locateUser.reset();
+    locateMutation.reset();
     setIsPickerOpen(true);
   }
 
   return (
     <Screen isSurface>
       <ScrollContent>
-        <LocationExplanation areDetailsShown={!hasLocateFailed && !updateUser.isError} />
+        <LocationExplanation areDetailsShown={!hasLocateFailed && !updateMutation.isError} />
         <View className="gap-2.5">
-          <LocationNotice status={locateUser.data?.status} />
-          <ErrorText message={updateUser.error && getErrorMessage(updateUser.error)} />
+          <LocationNotice status={locateMutation.data?.status} />
+          <ErrorText message={updateMutation.error && getErrorMessage(updateMutation.error)} />
           <Button
             icon="navigate"
             label={t('location.useCurrent')}
             variant={hasLocateFailed ? 'secondary' : 'primary'}
-            isLoading={locateUser.isPending || updateUser.isPending}
+            isLoading={locateMutation.isPending || updateMutation.isPending}
             onPress={saveCurrentPoint}
           />
           <Button

@@ -21,7 +21,7 @@ export default function PostLinkScreen() {
         <Wordmark />
         <IconButton icon="close" label={t('actions.close')} onPress={openStartScreen} />
       </View>
-      <PostQueryState query={query} onLeave={openStartScreen}>
+      <PostQueryState query={query} onExit={openStartScreen}>
         {(post) =>
           isOnboarded ? <PostSkeleton /> : <PublicPreview post={post} onSignIn={openStartScreen} />
         }

@@ -5,7 +5,7 @@ import { OtpInput } from 'react-native-otp-entry';
 
 import { VERIFICATION_CODE_LENGTH } from '../../constants/limits';
 import { useThemeColors } from '../../hooks/useThemeColors';
-import { getLeftToRightRowStyle } from './leftToRightRow';
+import { getLeftToRightRowStyle } from '../../utils/direction';
 
 const BOX_STYLE = { flex: 1, height: 'auto', minHeight: 60, borderWidth: 1.5, borderRadius: 16 };
 // Screen readers skip a fully transparent view.

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable } from 'react-native';
 
 import { getCountry } from '../../utils/countries';
+import { getLeftToRightRowStyle } from '../../utils/direction';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { CountrySheet } from './CountrySheet';
-import { getLeftToRightRowStyle } from './leftToRightRow';
 
 export function CountrySelector({ countryCode, onChange }) {
   const { t, i18n } = useTranslation();

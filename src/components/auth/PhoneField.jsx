@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getLeftToRightRowStyle } from '../../utils/direction';
 import { AppText } from '../ui/AppText';
 import { AppTextInput } from '../ui/AppTextInput';
 import { ErrorText } from '../ui/ErrorText';
 import { FieldFrame } from '../ui/FieldFrame';
 import { IconLabel } from '../ui/IconLabel';
 import { CountrySelector } from './CountrySelector';
-import { getLeftToRightRowStyle } from './leftToRightRow';
 
 /** `form` is the result of usePhoneForm. */
 export function PhoneField({ form }) {

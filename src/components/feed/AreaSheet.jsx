@@ -19,9 +19,9 @@ export function AreaSheet({ onClose }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const { source, setPreferredSource } = useViewerLocation();
-  const locateUser = useLocateUser();
+  const locateMutation = useLocateUser();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const pendingProps = locateUser.isPending && { disabled: true, accessory: <Spinner /> };
+  const pendingProps = locateMutation.isPending && { disabled: true, accessory: <Spinner /> };
 
   function selectSource(nextSource) {
     setPreferredSource(nextSource);
@@ -29,12 +29,14 @@ export function AreaSheet({ onClose }) {
   }
 
   function selectCurrentPosition() {
-    locateUser.mutate(undefined, { onSuccess: ({ point }) => point && selectSource('current') });
+    locateMutation.mutate(undefined, {
+      onSuccess: ({ point }) => point && selectSource('current'),
+    });
   }
 
   function openPicker() {
     // A position that arrives late would close the picker.
-    locateUser.reset();
+    locateMutation.reset();
     setIsPickerOpen(true);
   }
 
@@ -66,7 +68,7 @@ export function AreaSheet({ onClose }) {
           onPress={() => selectSource('home')}
         />
       </ListCard>
-      {source === 'home' && <LocationNotice status={locateUser.data?.status} />}
+      {source === 'home' && <LocationNotice status={locateMutation.data?.status} />}
       <Button
         icon="map"
         label={t('feed.area.changeHome')}

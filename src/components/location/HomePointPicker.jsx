@@ -6,18 +6,18 @@ import { PointPickerModal } from '../map/PointPickerModal';
 /** The map picker, saving its point as the user's home point. Open while mounted. */
 export function HomePointPicker({ onSaved, onClose }) {
   const { user } = useSession();
-  const updateUser = useUpdateCurrentUser();
+  const updateMutation = useUpdateCurrentUser();
 
   function saveHomePoint(point) {
-    updateUser.mutate({ homePoint: roundPoint(point) }, { onSuccess: onSaved });
+    updateMutation.mutate({ homePoint: roundPoint(point) }, { onSuccess: onSaved });
   }
 
   return (
     <PointPickerModal
       purpose="home"
       initialPoint={user.homePoint}
-      isSaving={updateUser.isPending}
-      error={updateUser.error}
+      isSaving={updateMutation.isPending}
+      error={updateMutation.error}
       onConfirm={saveHomePoint}
       onClose={onClose}
     />

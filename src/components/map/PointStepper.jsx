@@ -1,9 +1,8 @@
-import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getLayoutDirection } from '../../utils/direction';
+import { getLeftToRightRowStyle } from '../../utils/direction';
 import { offsetPoint } from '../../utils/geo';
 import { IconButton } from '../ui/IconButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -21,8 +20,6 @@ const DIRECTIONS = [
 export function PointStepper({ point, onChange }) {
   const { t } = useTranslation();
   const [stepKm, setStepKm] = useState(DEFAULT_STEP_KM);
-  // The map is never mirrored, so west stays on the left.
-  const rowClassName = getLayoutDirection() === 'rtl' ? 'flex-row-reverse' : 'flex-row';
 
   function movePoint({ north, east }) {
     onChange(offsetPoint(point, { northKm: north * stepKm, eastKm: east * stepKm }));
@@ -30,7 +27,8 @@ export function PointStepper({ point, onChange }) {
 
   return (
     <View className="gap-2">
-      <View className={clsx('justify-around', rowClassName)}>
+      {/* The map is never mirrored, so west stays on the left. */}
+      <View className="justify-around" style={getLeftToRightRowStyle()}>
         {DIRECTIONS.map((direction) => (
           <IconButton
             key={direction.name}

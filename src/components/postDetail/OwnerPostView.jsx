@@ -17,7 +17,7 @@ export function OwnerPostView({ post }) {
   const { getActions, confirmation, clearConfirmation } = useOwnerActions();
   const unassignedOfferCount = post.conversationId ? post.offerCount - 1 : post.offerCount;
 
-  function leaveScreen() {
+  function closeScreen() {
     // The user may have left while the deletion was pending.
     if (navigation.isFocused()) {
       navigateBack();
@@ -37,7 +37,7 @@ export function OwnerPostView({ post }) {
       </ScrollContent>
       <OwnerActionConfirmation
         confirmation={confirmation}
-        onDeleted={leaveScreen}
+        onDeleted={closeScreen}
         onClose={clearConfirmation}
       />
     </>

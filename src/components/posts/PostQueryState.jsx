@@ -9,12 +9,12 @@ import { PostSkeleton } from './PostSkeleton';
 const UNAVAILABLE_ICONS = { post_removed: 'trash', user_blocked: 'eye-off', not_found: 'search' };
 
 /** QueryState for usePost and usePublicPost, with the removed, blocked and not found states. */
-export function PostQueryState({ onLeave = navigateBack, children, ...queryStateProps }) {
+export function PostQueryState({ onExit = navigateBack, children, ...queryStateProps }) {
   return (
     <QueryState skeleton={<PostSkeleton />} {...queryStateProps}>
       {(post) =>
         post.unavailableCode ? (
-          <UnavailablePost code={post.unavailableCode} onLeave={onLeave} />
+          <UnavailablePost code={post.unavailableCode} onExit={onExit} />
         ) : (
           children(post)
         )
@@ -23,7 +23,7 @@ export function PostQueryState({ onLeave = navigateBack, children, ...queryState
   );
 }
 
-function UnavailablePost({ code, onLeave }) {
+function UnavailablePost({ code, onExit }) {
   const { t } = useTranslation();
 
   return (
@@ -33,7 +33,7 @@ function UnavailablePost({ code, onLeave }) {
       title={t(`postDetail.unavailable.${code}.title`)}
       message={t(`postDetail.unavailable.${code}.message`)}
     >
-      <Button label={t('actions.continue')} onPress={onLeave} />
+      <Button label={t('actions.continue')} onPress={onExit} />
     </EmptyState>
   );
 }

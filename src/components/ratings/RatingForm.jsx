@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TEXT_LIMITS } from '../../constants/limits';
 import { useRatingForm } from '../../hooks/ratings/useRatingForm';
+import { getPostAppearance } from '../../utils/conversationLabels';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { navigateBack } from '../../utils/navigation';
 import { getDisplayName } from '../../utils/users';
@@ -34,7 +35,7 @@ export function RatingForm({ conversation }) {
         <Avatar user={otherUser} size={96} />
         <Headline title={t('rate.title', { name: getDisplayName(otherUser) })} />
         <UserText color="muted" align="center">
-          {post.isRemoved ? t('postStatus.removed') : post.title}
+          {getPostAppearance(post).title}
         </UserText>
       </View>
       <StarInput value={form.stars} error={form.starsError} onChange={form.selectStars} />

@@ -10,11 +10,11 @@ export function useDisplayNameForm(onSaved) {
   const { user } = useSession();
   const mutation = useUpdatePublicProfile();
   const [displayName, setDisplayName] = useState(user.displayName);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const lengthError = getLengthError(displayName, TEXT_LIMITS.displayName);
 
   function submitDisplayName() {
-    setWasSubmitted(true);
+    setIsSubmitted(true);
     if (!lengthError && !mutation.isPending) {
       mutation.mutate({ displayName: normalizeText(displayName) }, { onSuccess: onSaved });
     }
@@ -23,7 +23,7 @@ export function useDisplayNameForm(onSaved) {
   return {
     displayName,
     setDisplayName,
-    fieldError: wasSubmitted ? lengthError : null,
+    fieldError: isSubmitted ? lengthError : null,
     mutation,
     submitDisplayName,
   };

@@ -1,5 +1,5 @@
 import { updateCurrentUser } from '../../api/currentUser';
-import { useInvalidateUserContent } from './useInvalidateUserContent';
+import { useInvalidateUserContent } from '../useInvalidateUserContent';
 import { useUpdateCurrentUser } from './useUpdateCurrentUser';
 
 /** useUpdateCurrentUser for the name and the photo, which posts and ratings also show. */

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { RADIUS_OPTIONS_KM } from '../../constants/limits';
+import { MAX_RADIUS_KM } from '../../constants/limits';
 import { useFeedFilters } from './useFeedFilters';
-
-const MAX_RADIUS_KM = Math.max(...RADIUS_OPTIONS_KM);
 
 /** Returns the Button props that relax one filter, the radius first, or null if none can be. */
 export function useWidenFiltersAction() {

@@ -13,7 +13,7 @@ function getCameraArea(point) {
 export function usePointSelection(initialPoint) {
   const [point, setPoint] = useState(initialPoint);
   const [cameraArea, setCameraArea] = useState(() => getCameraArea(initialPoint));
-  const locateUser = useLocateUser();
+  const locateMutation = useLocateUser();
 
   function centerOnPoint(nextPoint) {
     setPoint(nextPoint);
@@ -22,7 +22,7 @@ export function usePointSelection(initialPoint) {
 
   function selectTappedPoint(tappedPoint) {
     // A position that arrives late must not replace the user's own choice.
-    locateUser.reset();
+    locateMutation.reset();
     if (point) {
       setPoint(tappedPoint);
     } else {
@@ -31,12 +31,12 @@ export function usePointSelection(initialPoint) {
   }
 
   function selectSteppedPoint(steppedPoint) {
-    locateUser.reset();
+    locateMutation.reset();
     centerOnPoint(steppedPoint);
   }
 
   function selectCurrentPoint() {
-    locateUser.mutate(undefined, {
+    locateMutation.mutate(undefined, {
       onSuccess: (position) => position.point && centerOnPoint(position.point),
     });
   }
@@ -44,8 +44,8 @@ export function usePointSelection(initialPoint) {
   return {
     point,
     cameraArea,
-    isLocating: locateUser.isPending,
-    locationStatus: locateUser.data?.status,
+    isLocating: locateMutation.isPending,
+    locationStatus: locateMutation.data?.status,
     selectTappedPoint,
     selectSteppedPoint,
     selectCurrentPoint,

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getPost } from '../../api/posts';
 import { queryKeys } from '../../constants/queryKeys';
 import { createPersistedMeta } from '../../storage/queryPersistence';
-import { toUnavailablePost } from '../../utils/postStatus';
+import { toUnavailablePost } from '../../utils/unavailablePost';
 import { useViewerLocation } from '../location/useViewerLocation';
 
 /** Searches the cached pages of the Feed and My Posts, most recently fetched first. */

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getPublicPost } from '../../api/posts';
 import { queryKeys } from '../../constants/queryKeys';
-import { toUnavailablePost } from '../../utils/postStatus';
+import { toUnavailablePost } from '../../utils/unavailablePost';
 
 /** `data` is a PublicPost or `{unavailableCode}`. */
 export function usePublicPost(slug) {

@@ -5,7 +5,8 @@ import { createPost, updatePost } from '../../api/posts';
 import { usePush } from '../../providers/PushProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { normalizePostFields } from '../../utils/postFields';
-import { isPostActive, toUnavailablePost } from '../../utils/postStatus';
+import { isPostActive } from '../../utils/postStatus';
+import { toUnavailablePost } from '../../utils/unavailablePost';
 import { useSavePost } from './useSavePost';
 
 const RETITLE_WINDOW_MINUTES = 60;

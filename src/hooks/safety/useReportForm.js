@@ -17,7 +17,7 @@ export function useReportForm({ targetType, targetId, onSent }) {
   // Stored, because a tap outside the sheet closes it.
   const [draft, setDraft] = useStoredState(`reportDraft:${targetId}`, EMPTY_DRAFT);
   const { reason, details } = draft;
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const mutation = useMutation({
     mutationFn: createReport,
     onSuccess: () => {
@@ -26,11 +26,11 @@ export function useReportForm({ targetType, targetId, onSent }) {
     },
   });
 
-  const reasonError = wasSubmitted && !reason ? t('report.reasonRequired') : null;
+  const reasonError = isSubmitted && !reason ? t('report.reasonRequired') : null;
   const detailsError = getLengthError(details, TEXT_LIMITS.reportDetails);
 
   function submitReport() {
-    setWasSubmitted(true);
+    setIsSubmitted(true);
     if (reason && !detailsError) {
       const report = { targetType, targetId, reason, details: normalizeText(details) };
       mutation.mutate(report, { onSuccess: () => onSent() });

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { blockUser, unblockUser } from '../../api/blocks';
-import { useInvalidateUserContent } from '../account/useInvalidateUserContent';
+import { useInvalidateUserContent } from '../useInvalidateUserContent';
 
 /** `mutate(true)` blocks `userId`; `mutate(false)` unblocks. */
 export function useSetBlocked(userId) {

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { HelperPostView } from '../../../../components/postDetail/HelperPostView';
 import { OwnerPostView } from '../../../../components/postDetail/OwnerPostView';
 import { PostHeaderActions } from '../../../../components/postDetail/PostHeaderActions';
-import { VisitorPostView } from '../../../../components/postDetail/VisitorPostView';
 import { PostQueryState } from '../../../../components/posts/PostQueryState';
 import { Screen } from '../../../../components/ui/Screen';
 import { ScreenHeader } from '../../../../components/ui/ScreenHeader';
@@ -26,7 +26,7 @@ export default function PostDetailScreen() {
         {author && <PostHeaderActions post={query.data} isOwner={isOwner} />}
       </ScreenHeader>
       <PostQueryState query={query}>
-        {(post) => (isOwner ? <OwnerPostView post={post} /> : <VisitorPostView post={post} />)}
+        {(post) => (isOwner ? <OwnerPostView post={post} /> : <HelperPostView post={post} />)}
       </PostQueryState>
     </Screen>
   );

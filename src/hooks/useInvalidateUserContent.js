@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { queryKeys } from '../../constants/queryKeys';
+import { queryKeys } from '../constants/queryKeys';
 
-/** Returns a function that refetches every response that embeds a user or depends on a block. */
+/** Returns a function that refetches users, posts and conversations, which embed one another. */
 export function useInvalidateUserContent() {
   const queryClient = useQueryClient();
 

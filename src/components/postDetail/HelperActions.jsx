@@ -13,7 +13,7 @@ function openConversation(conversationId) {
   router.navigate(`/conversations/${conversationId}`);
 }
 
-export function VisitorActions({ post }) {
+export function HelperActions({ post }) {
   const { t } = useTranslation();
   // Held here, because a refetch can unmount OfferAction before the offer's response arrives.
   const offerMutation = useOfferHelp(post.id);

@@ -2,10 +2,10 @@ import { Footer } from '../ui/Footer';
 import { ScrollContent } from '../ui/ScrollContent';
 import { AreaCard } from './AreaCard';
 import { AuthorCard } from './AuthorCard';
+import { HelperActions } from './HelperActions';
 import { PostSummaryCard } from './PostSummaryCard';
-import { VisitorActions } from './VisitorActions';
 
-export function VisitorPostView({ post }) {
+export function HelperPostView({ post }) {
   return (
     <>
       <ScrollContent>
@@ -14,7 +14,7 @@ export function VisitorPostView({ post }) {
         <AreaCard post={post} isDistanceShown />
       </ScrollContent>
       <Footer>
-        <VisitorActions post={post} />
+        <HelperActions post={post} />
       </Footer>
     </>
   );
