@@ -22,7 +22,6 @@ export function ConversationCard({ conversation, isPostShown = false }) {
 
   return (
     <Card
-      accessibilityValue={{ text: isUnread ? t('inbox.unreadCount', { count: unreadCount }) : '' }}
       onPress={() => router.navigate(`/conversations/${conversation.id}`)}
       className="flex-row items-center gap-3"
     >
@@ -43,9 +42,7 @@ export function ConversationCard({ conversation, isPostShown = false }) {
         )}
         <View className="flex-row items-center gap-2">
           <ConversationPreview conversation={conversation} isUnread={isUnread} />
-          <View aria-hidden>
-            <CountBadge count={unreadCount} />
-          </View>
+          <CountBadge count={unreadCount} label={t('inbox.unreadCount', { count: unreadCount })} />
         </View>
       </View>
     </Card>

@@ -11,7 +11,7 @@ test('shows the other user, the post, the last message and the unread count', as
 
   const row = screen.getByRole('button', { name: /Avi M\./ });
   expect(row).toHaveTextContent(/Two hands to carry a sofa.*See you at 5!/);
-  expect(row).toHaveAccessibilityValue({ text: '2 unread messages' });
+  expect(row).toContainElement(screen.getByLabelText('2 unread messages'));
 });
 
 test('prefixes the preview of an own message', async () => {
