@@ -8,11 +8,21 @@ function flattenPages({ pages }) {
 
 /** Queries a `{results, nextCursor}` endpoint through `fetchPage(cursor)`. `data` is the rows. */
 export function usePaginatedQuery({ fetchPage, ...options }) {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
     ...options,
   });
+
+  // By default, fetchNextPage cancels a pending refetch, which leaves the earlier pages stale.
+  async function fetchNextPage() {
+    if (query.fetchStatus !== 'idle') {
+      await query.refetch({ cancelRefetch: false });
+    }
+    return query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { ...query, fetchNextPage };
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildError, buildPage, buildPost, buildUser } from '../support/factories';
 import {
@@ -9,6 +9,7 @@ import {
   stallResponses,
 } from '../support/feed';
 import { pressButton, pressControl } from '../support/interactions';
+import { advanceTime } from '../support/renderApp';
 
 const post = buildPost();
 const otherPost = buildPost({ title: 'Dripping kitchen tap' });
@@ -55,7 +56,7 @@ describe('list', () => {
     const app = await renderNearby({ posts: [post] });
     app.api.onGet('/posts').reply(200, buildPage([otherPost, post]));
 
-    await act(async () => fireEvent(screen.getByTestId('feed-list'), 'refresh'));
+    fireEvent(screen.getByTestId('feed-list'), 'refresh');
     await flushQueries();
 
     expect(screen.getByText(otherPost.title)).toBeOnTheScreen();
@@ -72,6 +73,31 @@ describe('list', () => {
     await flushQueries();
 
     expect(screen.getByText(post.title)).toBeOnTheScreen();
+    expect(screen.getByText(otherPost.title)).toBeOnTheScreen();
+  });
+
+  test('the end of the list does not cancel a refresh of the first page', async () => {
+    const responseDelayMs = 1000;
+    const app = await renderNearby({
+      mockResponses: (api) =>
+        api
+          .onGet('/posts')
+          .reply(({ params }) =>
+            params.cursor
+              ? [500, buildError('internal_error')]
+              : [200, buildPage([post], 'page-2')],
+          ),
+    });
+    app.api.onGet('/posts').reply(({ params }) => {
+      const page = params.cursor ? buildPage([]) : buildPage([otherPost, post], 'page-2');
+      return new Promise((resolve) => setTimeout(resolve, responseDelayMs, [200, page]));
+    });
+    fireEvent(screen.getByTestId('feed-list'), 'refresh');
+    await flushQueries();
+
+    fireEvent(screen.getByTestId('feed-list'), 'endReached');
+    await advanceTime(3 * responseDelayMs);
+
     expect(screen.getByText(otherPost.title)).toBeOnTheScreen();
   });
 
