@@ -4,10 +4,10 @@ import { apiClient } from './client';
 
 /** @returns {Promise<Schemas['UserProfile']>} */
 export function getUserProfile(userId) {
-  return apiClient.get(`/users/${userId}`);
+  return apiClient.get(`/users/${encodeURIComponent(userId)}`);
 }
 
 /** @returns {Promise<Schemas['RatingPage']>} */
 export function listUserRatings(userId, cursor) {
-  return apiClient.get(`/users/${userId}/ratings`, { params: { cursor } });
+  return apiClient.get(`/users/${encodeURIComponent(userId)}/ratings`, { params: { cursor } });
 }
