@@ -23,7 +23,7 @@ export function MyPostList({ status }) {
   const [menuPost, setMenuPost] = useState(null);
   useRefetchOnFocus(query);
 
-  const emptyStateName = hasOwnPosts ? status : 'noPosts';
+  const emptyStateName = hasOwnPosts === false ? 'noPosts' : status;
   const emptyState = {
     icon: POST_STATUS_STYLES[status].icon,
     title: t(`myPosts.empty.${emptyStateName}.title`),

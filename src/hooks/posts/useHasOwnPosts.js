@@ -4,9 +4,9 @@ import { listOwnPosts } from '../../api/posts';
 import { queryKeys } from '../../constants/queryKeys';
 import { createPersistedMeta } from '../../storage/queryPersistence';
 
-/** Whether the user has a post in any status. False until that is known. */
+/** Whether the user has a post in any status. Undefined until that is known. */
 export function useHasOwnPosts() {
-  const { data: hasOwnPosts = false } = useQuery({
+  const { data: hasOwnPosts } = useQuery({
     queryKey: queryKeys.myPosts('any'),
     queryFn: async () => (await listOwnPosts()).results.length > 0,
     meta: createPersistedMeta(),

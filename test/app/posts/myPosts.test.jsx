@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { setDeviceLocale } from '../../support/deviceLocale';
-import { buildPage } from '../../support/factories';
+import { buildError, buildPage } from '../../support/factories';
 import { pressButton, pressControl } from '../../support/interactions';
 import { buildOwnPost, renderPost } from '../../support/postScreens';
 import { advanceTime } from '../../support/renderApp';
@@ -55,6 +55,15 @@ test('shows the empty state to a user without posts', async () => {
 
 test('names the empty segment when another segment has posts', async () => {
   await renderMyPosts([donePost]);
+
+  expect(screen.getByText('No open requests')).toBeOnTheScreen();
+});
+
+test('does not claim that the user has no posts while that is unknown', async () => {
+  const createResponse = ({ params }) =>
+    params.status ? [200, buildPage([])] : [500, buildError('internal_error')];
+
+  await renderMyPosts([], { mockResponses: (api) => api.onGet('/me/posts').reply(createResponse) });
 
   expect(screen.getByText('No open requests')).toBeOnTheScreen();
 });
