@@ -1,7 +1,9 @@
 const { createAppConfig } = require('../../config/createAppConfig');
 
-module.exports = {
-  ...createAppConfig({ projectRoot: __dirname }),
-  // Without it, Expo Go forces a left-to-right layout, also on a phone that is set to Hebrew.
-  extra: { supportsRTL: true },
-};
+const config = createAppConfig({ projectRoot: __dirname });
+
+// Expo Go needs supportsRTL to mirror the layout on a phone that is set to Hebrew. A native build
+// must not have it: on iOS it overwrites the app's own direction at each launch.
+const isExpoGo = process.argv.includes('--go');
+
+module.exports = isExpoGo ? { ...config, extra: { supportsRTL: true } } : config;
