@@ -1,7 +1,7 @@
 import { callApi, createOfferScenario } from '../support/api';
 import { expect, test } from '../support/fixtures';
 
-test("blocking hides the user's posts and ends the chat", async ({ openApp }) => {
+test("blocking hides the user's posts and ends the conversation", async ({ openApp }) => {
   const { requester, helper, conversation } = await createOfferScenario();
   const page = await openApp({ user: helper, path: `/users/${requester.id}` });
 

@@ -4,7 +4,9 @@ import { expect, test } from '../support/fixtures';
 
 const READ_RECEIPT_TIMEOUT_MS = 3000;
 
-test('shows the read tick within 3 s of the recipient opening the chat', async ({ openApp }) => {
+test('shows the read tick within 3 s of the recipient opening the conversation', async ({
+  openApp,
+}) => {
   const { requester, helper, conversation } = await createOfferScenario();
   const requesterPage = await openApp({ user: requester, path: '/inbox' });
   const helperPage = await openApp({ user: helper, path: getChatPath(conversation) });
@@ -60,7 +62,7 @@ test('updates the Inbox and its badge live with push denied', async ({ openApp }
   expect(newRowBox.y).toBeLessThan(oldRowBox.y);
 });
 
-test('shows "Post removed" in an open chat, which stays writable', async ({ openApp }) => {
+test('shows "Post removed" in an open conversation, which stays writable', async ({ openApp }) => {
   const { requester, helper, post, conversation } = await createOfferScenario();
   const page = await openApp({ user: helper, path: getChatPath(conversation) });
   await expect(page.getByText('You offered to help')).toBeVisible();

@@ -10,7 +10,9 @@ async function deleteAccount(page) {
   await expect(page.getByLabel('Your phone number')).toBeVisible();
 }
 
-test('the other participant keeps a read-only chat with "Former neighbor"', async ({ openApp }) => {
+test('the other participant keeps a read-only conversation with "Former neighbor"', async ({
+  openApp,
+}) => {
   const { requester, helper, conversation } = await createOfferScenario();
 
   await deleteAccount(await openApp({ user: requester }));

@@ -32,7 +32,7 @@ test('shows "sending" offline and delivers on reconnect', async ({ openApp }) =>
   await expect(requesterPage.getByText('I am downstairs')).toHaveCount(1);
 });
 
-test('starts offline with the cached Feed, Inbox and chat', async ({ openApp }) => {
+test('starts offline with the cached Feed, Inbox and conversation', async ({ openApp }) => {
   const { requester, helper, post, conversation } = await createOfferScenario();
   await sendMessages(requester, conversation, ['The gate is the green one']);
   const page = await openApp({ user: helper });

@@ -12,7 +12,7 @@ function getAspectRatio(page, photoUrl) {
     });
 }
 
-test('a rectangular photo is shown square on Profile and in chats', async ({ openApp }) => {
+test('a rectangular photo is shown square on Profile and in conversations', async ({ openApp }) => {
   const { requester, helper, conversation } = await createOfferScenario();
   const profilePage = await openApp({ user: helper, path: '/profile' });
   const file = {

@@ -2,7 +2,7 @@ import { createOfferScenario, listDevRecords } from '../support/api';
 import { getChatPath, sendMessages } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
-test('opens the chat from the push that an unread message caused', async ({ openApp }) => {
+test('opens the conversation from the push that an unread message caused', async ({ openApp }) => {
   const { requester, helper, conversation } = await createOfferScenario();
   const token = `android:${helper.id}`;
   const page = await openApp({
@@ -26,7 +26,7 @@ test('opens the chat from the push that an unread message caused', async ({ open
   await expect(page.getByLabel(/^Dana L\.: Is five o’clock fine/)).toBeVisible();
 });
 
-test('opens the chat of a push that started the app, with the Feed behind it', async ({
+test('opens the conversation of a push that started the app, with the Feed behind it', async ({
   openApp,
 }) => {
   const { requester, conversation } = await createOfferScenario();

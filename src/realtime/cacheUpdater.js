@@ -1,9 +1,9 @@
 import { queryKeys } from '../constants/queryKeys';
 
 // A burst of messages and receipts causes one refetch.
-export const REFRESH_DELAY_MS = 400;
+const REFRESH_DELAY_MS = 400;
 
-/** Applies socket events to the query cache. Events are hints; HTTP responses are the record. */
+/** Applies socket events to the query cache. HTTP responses are authoritative. */
 export function createCacheUpdater({ queryClient, messageCache }) {
   let refreshTimer = null;
 

@@ -54,7 +54,7 @@ export function createRealtimeClient({
     cacheUpdater.applyMessage(message);
     if (message.senderId !== userId) {
       // If this is lost, the server marks the message delivered at the next connect.
-      socketClient.sendHint('message:delivered', {
+      socketClient.sendBestEffort('message:delivered', {
         conversationId: message.conversationId,
         upToMessageId: message.id,
       });

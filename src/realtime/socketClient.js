@@ -86,7 +86,7 @@ export function createSocketClient({ createSocket, url, token, onTokenRejected }
   }
 
   /** Sends an event whose loss is harmless. */
-  function sendHint(event, payload) {
+  function sendBestEffort(event, payload) {
     sendRequest(event, payload).catch(() => {});
   }
 
@@ -101,5 +101,12 @@ export function createSocketClient({ createSocket, url, token, onTokenRejected }
   socket.on('connect_error', handleConnectError);
   socket.on('disconnect', scheduleReconnect);
 
-  return { start, stop, sendRequest, sendHint, subscribe, isConnected: () => socket.connected };
+  return {
+    start,
+    stop,
+    sendRequest,
+    sendBestEffort,
+    subscribe,
+    isConnected: () => socket.connected,
+  };
 }

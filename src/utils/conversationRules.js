@@ -38,7 +38,7 @@ export function getReadOnlyReason(conversation) {
 }
 
 /** Whether the post is open and the current user has not written in `conversation` yet. */
-export function isFreshOffer({ conversation, history, outboxEntries }) {
+export function shouldSuggestReplies({ conversation, history, outboxEntries }) {
   const isHistoryComplete = history[0]?.sequenceNumber === 1;
   const hasOwnText = history.some(
     (message) => message.messageType === 'text' && message.senderId !== conversation.otherUser.id,

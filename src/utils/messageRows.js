@@ -48,7 +48,7 @@ function insertDateRows(rows) {
   });
 }
 
-/** Returns the list rows: the history in the server's order, the outbox, then the typing hint. */
+/** Returns the list rows: the history in the server's order, the outbox, then the typing indicator. */
 export function buildMessageRows({ conversation, history, outboxEntries, isTyping }) {
   const historyRows = history.map((message) => createMessageRow(message, conversation));
   // A message whose ack was lost is in both the history and the outbox.

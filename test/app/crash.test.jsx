@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildPost } from '../support/factories';
-import { flushQueries, renderNearby } from '../support/feed';
+import { renderWithPosts } from '../support/feed';
 import { pressButton } from '../support/interactions';
+import { flushQueries } from '../support/timers';
 
 const post = buildPost();
 // An unknown category has no icon, so the public preview throws while it renders.
@@ -27,7 +28,7 @@ async function recoverFromCrash() {
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
 
 test('leads to the Feed from a screen that a link opened', async () => {
-  const app = await renderNearby({ posts: [post], url: POST_PATH, mockResponses });
+  const app = await renderWithPosts({ posts: [post], url: POST_PATH, mockResponses });
 
   await recoverFromCrash();
 
@@ -36,7 +37,7 @@ test('leads to the Feed from a screen that a link opened', async () => {
 });
 
 test('leads to the Feed from a screen that the user opened', async () => {
-  const app = await renderNearby({ posts: [post], mockResponses });
+  const app = await renderWithPosts({ posts: [post], mockResponses });
   await act(async () => router.navigate(POST_PATH));
 
   await recoverFromCrash();
@@ -47,7 +48,7 @@ test('leads to the Feed from a screen that the user opened', async () => {
 });
 
 test('leads to Sign-in without a session', async () => {
-  const app = await renderNearby({ isSignedIn: false, url: LINK_PATH, mockResponses });
+  const app = await renderWithPosts({ isSignedIn: false, url: LINK_PATH, mockResponses });
 
   await recoverFromCrash();
 
@@ -58,7 +59,7 @@ test('leads to Sign-in without a session', async () => {
 
 test('discards the cached response that caused the error', async () => {
   const posts = [MALFORMED_POST];
-  await renderNearby({ posts });
+  await renderWithPosts({ posts });
   posts[0] = post;
 
   await recoverFromCrash();
@@ -67,7 +68,7 @@ test('discards the cached response that caused the error', async () => {
 });
 
 test('navigates after the recovery', async () => {
-  const app = await renderNearby({ posts: [post], url: POST_PATH, mockResponses });
+  const app = await renderWithPosts({ posts: [post], url: POST_PATH, mockResponses });
   await recoverFromCrash();
 
   await pressButton(new RegExp(post.title));

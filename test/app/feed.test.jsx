@@ -1,15 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildError, buildPage, buildPost, buildUser } from '../support/factories';
-import {
-  flushQueries,
-  getLatestParams,
-  renderNearby,
-  restartNearby,
-  stallResponses,
-} from '../support/feed';
+import { renderWithPosts, restartWithPosts } from '../support/feed';
 import { pressButton, pressControl } from '../support/interactions';
-import { advanceTime } from '../support/renderApp';
+import { getLatestParams, stallResponse } from '../support/mockApi';
+import { advanceTime, flushQueries, resolveAfter } from '../support/timers';
 
 const post = buildPost();
 const otherPost = buildPost({ title: 'Dripping kitchen tap' });
@@ -19,7 +14,7 @@ describe('list', () => {
     'a card shows "%s"',
     async (text) => {
       const author = buildUser({ ratingAverage: 4.9, ratingCount: 12 });
-      await renderNearby({ posts: [{ ...post, author }] });
+      await renderWithPosts({ posts: [{ ...post, author }] });
 
       expect(screen.getByRole('button', { name: post.title })).toHaveTextContent(text, {
         exact: false,
@@ -28,7 +23,7 @@ describe('list', () => {
   );
 
   test('a card opens Post Detail', async () => {
-    const app = await renderNearby({ posts: [post] });
+    const app = await renderWithPosts({ posts: [post] });
 
     await pressButton(post.title);
 
@@ -36,13 +31,13 @@ describe('list', () => {
   });
 
   test('shows a skeleton until the first page arrives', async () => {
-    await renderNearby({ mockResponses: (api) => stallResponses(api, '/posts') });
+    await renderWithPosts({ mockResponses: (api) => api.onGet('/posts').reply(stallResponse) });
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
   test('"Try again" loads the list after an error', async () => {
-    const app = await renderNearby({
+    const app = await renderWithPosts({
       mockResponses: (api) => api.onGet('/posts').reply(500, buildError('internal_error')),
     });
     app.api.onGet('/posts').reply(200, buildPage([post]));
@@ -53,7 +48,7 @@ describe('list', () => {
   });
 
   test('pull to refresh shows a new post', async () => {
-    const app = await renderNearby({ posts: [post] });
+    const app = await renderWithPosts({ posts: [post] });
     app.api.onGet('/posts').reply(200, buildPage([otherPost, post]));
 
     fireEvent(screen.getByTestId('feed-list'), 'refresh');
@@ -65,7 +60,7 @@ describe('list', () => {
   test('the end of the list appends the next page', async () => {
     const getPage = ({ cursor }) =>
       cursor === 'page-2' ? buildPage([otherPost]) : buildPage([post], 'page-2');
-    await renderNearby({
+    await renderWithPosts({
       mockResponses: (api) => api.onGet('/posts').reply(({ params }) => [200, getPage(params)]),
     });
 
@@ -78,7 +73,7 @@ describe('list', () => {
 
   test('the end of the list does not cancel a refresh of the first page', async () => {
     const responseDelayMs = 1000;
-    const app = await renderNearby({
+    const app = await renderWithPosts({
       mockResponses: (api) =>
         api
           .onGet('/posts')
@@ -90,7 +85,7 @@ describe('list', () => {
     });
     app.api.onGet('/posts').reply(({ params }) => {
       const page = params.cursor ? buildPage([]) : buildPage([otherPost, post], 'page-2');
-      return new Promise((resolve) => setTimeout(resolve, responseDelayMs, [200, page]));
+      return resolveAfter(responseDelayMs, [200, page]);
     });
     fireEvent(screen.getByTestId('feed-list'), 'refresh');
     await flushQueries();
@@ -102,7 +97,7 @@ describe('list', () => {
   });
 
   test('offline, keeps the list under a banner with its time', async () => {
-    const app = await renderNearby({ posts: [post] });
+    const app = await renderWithPosts({ posts: [post] });
 
     await app.setOnline(false);
 
@@ -113,33 +108,36 @@ describe('list', () => {
 
 describe('filters', () => {
   test('start at 3 km with every category', async () => {
-    const app = await renderNearby();
+    const app = await renderWithPosts();
 
-    expect(getLatestParams(app, '/posts')).toMatchObject({ radiusKm: 3, category: null });
+    expect(getLatestParams(app.api, '/posts')).toMatchObject({ radiusKm: 3, category: null });
   });
 
   test('survive a restart', async () => {
-    const firstApp = await renderNearby();
+    const firstApp = await renderWithPosts();
     await pressControl('radio', '5 km');
     await pressControl('radio', 'Advice');
 
-    const app = await restartNearby(firstApp);
+    const app = await restartWithPosts(firstApp);
 
-    expect(getLatestParams(app, '/posts')).toMatchObject({ radiusKm: 5, category: 'advice' });
+    expect(getLatestParams(app.api, '/posts')).toMatchObject({ radiusKm: 5, category: 'advice' });
   });
 
   test('apply to the Map', async () => {
-    const app = await renderNearby();
+    const app = await renderWithPosts();
     await pressControl('radio', '1 km');
     await pressControl('radio', 'Moving');
 
     await pressControl('tab', 'Map');
 
-    expect(getLatestParams(app, '/posts/pins')).toMatchObject({ radiusKm: 1, category: 'moving' });
+    expect(getLatestParams(app.api, '/posts/pins')).toMatchObject({
+      radiusKm: 1,
+      category: 'moving',
+    });
   });
 
   test('a category chosen on the other tab comes first in the row', async () => {
-    await renderNearby();
+    await renderWithPosts();
     await pressControl('radio', 'Other');
 
     await pressControl('tab', 'Map');
@@ -151,7 +149,7 @@ describe('filters', () => {
     { width: 320, height: 568, fontScale: 1 },
     { width: 390, height: 844, fontScale: 2 },
   ])('move into a sheet at $width×$height with font scale $fontScale', async (windowSize) => {
-    await renderNearby({ windowSize });
+    await renderWithPosts({ windowSize });
     expect(screen.queryByRole('radio')).toBeNull();
 
     await pressButton('Filters: 3 km · All');
@@ -164,7 +162,7 @@ describe('filters', () => {
 
 describe('empty state', () => {
   test('has its own Post button, which opens the editor', async () => {
-    const app = await renderNearby();
+    const app = await renderWithPosts();
     expect(screen.getByText('No requests nearby yet')).toBeOnTheScreen();
 
     fireEvent.press(screen.getAllByRole('button', { name: 'Post' })[1]);
@@ -174,16 +172,16 @@ describe('empty state', () => {
   });
 
   test('"Look within 10 km" widens the radius', async () => {
-    const app = await renderNearby();
+    const app = await renderWithPosts();
 
     await pressButton('Look within 10 km');
 
-    expect(getLatestParams(app, '/posts').radiusKm).toBe(10);
+    expect(getLatestParams(app.api, '/posts').radiusKm).toBe(10);
     expect(screen.queryByText('Look within 10 km')).toBeNull();
   });
 
   test('at 10 km, offers to clear the category', async () => {
-    await renderNearby();
+    await renderWithPosts();
     await pressControl('radio', '10 km');
     await pressControl('radio', 'Advice');
 

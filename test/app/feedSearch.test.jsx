@@ -4,16 +4,16 @@ import { BackHandler, Platform } from 'react-native';
 import { SEARCH_DEBOUNCE_MS } from '../../src/hooks/feed/useFeedSearch';
 import { openUserStore } from '../../src/storage/userStore';
 import { buildPage, buildPost, CURRENT_USER_ID } from '../support/factories';
-import { flushQueries, getLatestParams, renderNearby, restartNearby } from '../support/feed';
+import { renderWithPosts, restartWithPosts } from '../support/feed';
 import { pressButton, pressControl } from '../support/interactions';
-import { getRequests } from '../support/mockApi';
-import { advanceTime } from '../support/renderApp';
+import { getLatestParams, getRequests } from '../support/mockApi';
+import { advanceTime, flushQueries } from '../support/timers';
 
 const post = buildPost();
 
 /** Opens the search field of a Feed that lists `post`, and in which no search matches. */
 async function openSearch() {
-  const app = await renderNearby({
+  const app = await renderWithPosts({
     mockResponses: (api) =>
       api.onGet('/posts').reply(({ params }) => [200, buildPage(params.searchQuery ? [] : [post])]),
   });
@@ -66,7 +66,7 @@ test('searches within the radius and the category', async () => {
 
   await enterSearch('סולם');
 
-  expect(getLatestParams(app, '/posts')).toMatchObject({
+  expect(getLatestParams(app.api, '/posts')).toMatchObject({
     searchQuery: 'סולם',
     radiusKm: 3,
     category: 'handyman',
@@ -120,7 +120,7 @@ test('stores the list but not the search', async () => {
   const app = await openSearch();
   await enterSearch('piano');
 
-  await restartNearby(app, { isOnline: false });
+  await restartWithPosts(app, { isOnline: false });
 
   const storedCache = JSON.stringify((await openUserStore(CURRENT_USER_ID)).getValue('queryCache'));
   expect(storedCache).toContain(post.title);

@@ -4,12 +4,13 @@ import { saveLanguageSetting } from '../../src/storage/languageSetting';
 import { setDeviceLocale } from '../support/deviceLocale';
 import { buildCurrentUser } from '../support/factories';
 import { pressButton, pressControl } from '../support/interactions';
-import { getRequests } from '../support/mockApi';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { getRequestBodies } from '../support/mockApi';
+import { renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/timers';
 
 async function getProfileUpdates(api) {
   await advanceTime(0);
-  return getRequests(api, 'patch', '/me').map(({ body }) => body);
+  return getRequestBodies(api, 'patch', '/me');
 }
 
 describe('LanguageProvider', () => {

@@ -3,17 +3,17 @@ import { AccessibilityInfo } from 'react-native';
 
 import { LOCATE_TIMEOUT_MS } from '../../src/hooks/location/useLocateUser';
 import { buildCurrentUser } from '../support/factories';
-import { flushQueries, getLatestParams, renderNearby } from '../support/feed';
+import { renderWithPosts } from '../support/feed';
 import { pressButton, pressControl } from '../support/interactions';
-import { getRequests } from '../support/mockApi';
-import { advanceTime } from '../support/renderApp';
+import { getLatestParams, getRequestBodies } from '../support/mockApi';
 import { getMapProps, pressMap } from '../support/StaticMapView';
+import { advanceTime, flushQueries, resolveAfter } from '../support/timers';
 
 const EXACT_POINT = { lat: 32.05678, lng: 34.77012 };
 const ROUNDED_POINT = { lat: 32.057, lng: 34.77 };
 
 function renderLocationScreen(location) {
-  return renderNearby({ user: buildCurrentUser({ homePoint: null }), location });
+  return renderWithPosts({ user: buildCurrentUser({ homePoint: null }), location });
 }
 
 async function openPicker(location) {
@@ -28,7 +28,7 @@ async function locateInPicker() {
 }
 
 function getSavedHomePoints({ api }) {
-  return getRequests(api, 'patch', '/me').flatMap(({ body }) => body.homePoint ?? []);
+  return getRequestBodies(api, 'patch', '/me').flatMap((body) => body.homePoint ?? []);
 }
 
 describe('"Use my location"', () => {
@@ -84,8 +84,7 @@ describe('"Use my location"', () => {
 
   test('discards a fix that arrives after the picker has opened', async () => {
     const app = await renderLocationScreen();
-    app.services.locationService.getCurrentPoint = () =>
-      new Promise((resolve) => setTimeout(resolve, 1000, EXACT_POINT));
+    app.services.locationService.getCurrentPoint = () => resolveAfter(1000, EXACT_POINT);
     await pressButton('Use my location');
 
     await pressButton('Pick a spot on the map');
@@ -108,7 +107,7 @@ describe('map picker', () => {
     await pressMap(EXACT_POINT);
     await flushQueries();
 
-    expect(getLatestParams(app, '/neighborhoods/nearest')).toEqual(ROUNDED_POINT);
+    expect(getLatestParams(app.api, '/neighborhoods/nearest')).toEqual(ROUNDED_POINT);
     expect(screen.getByText('Florentin')).toBeOnTheScreen();
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Florentin, Tel Aviv',
@@ -122,7 +121,7 @@ describe('map picker', () => {
     await pressButton('This is my neighborhood');
 
     expect(getSavedHomePoints(app)).toEqual([ROUNDED_POINT]);
-    expect(getLatestParams(app, '/posts')).toMatchObject(ROUNDED_POINT);
+    expect(getLatestParams(app.api, '/posts')).toMatchObject(ROUNDED_POINT);
   });
 
   test('keeps the point after a failed save', async () => {

@@ -1,24 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import { getAreaSpan, getZoomLevel, offsetPoint } from '../../src/utils/geo';
+import { returnToForeground } from '../support/appState';
 import { buildError, buildPost, HOME_POINT } from '../support/factories';
-import {
-  getLatestParams,
-  renderNearby,
-  restartNearby,
-  returnToForeground,
-  stallResponses,
-} from '../support/feed';
+import { renderWithPosts, restartWithPosts } from '../support/feed';
 import { pressButton, pressControl } from '../support/interactions';
-import { advanceTime } from '../support/renderApp';
+import { getLatestParams, stallResponse } from '../support/mockApi';
 import { getMapProps, zoomMap } from '../support/StaticMapView';
+import { advanceTime } from '../support/timers';
 
 const WINDOW_WIDTH = 390;
 const sofaPost = buildPost({ title: 'Carry a sofa' });
 const tapPost = buildPost({ title: 'Fix a tap', category: 'handyman' });
 
 function renderMap(options) {
-  return renderNearby({ url: '/map', ...options });
+  return renderWithPosts({ url: '/map', ...options });
 }
 
 describe('pins', () => {
@@ -99,7 +95,7 @@ describe('camera', () => {
 
 describe('notices', () => {
   test('says that the pins are loading', async () => {
-    await renderMap({ mockResponses: (api) => stallResponses(api, '/posts/pins') });
+    await renderMap({ mockResponses: (api) => api.onGet('/posts/pins').reply(stallResponse) });
 
     expect(screen.getByRole('alert')).toHaveTextContent('Finding requests…');
   });
@@ -115,7 +111,7 @@ describe('notices', () => {
 
     await pressButton('Look within 10 km');
 
-    expect(getLatestParams(app, '/posts/pins').radiusKm).toBe(10);
+    expect(getLatestParams(app.api, '/posts/pins').radiusKm).toBe(10);
   });
 
   test('says that the pins are truncated', async () => {
@@ -141,7 +137,7 @@ describe('notices', () => {
   test('offline after a restart, shows the cached pins and their time', async () => {
     const app = await renderMap({ posts: [sofaPost] });
 
-    await restartNearby(app, { url: '/map', isOnline: false });
+    await restartWithPosts(app, { url: '/map', isOnline: false });
 
     expect(screen.getByRole('button', { name: /Carry a sofa/ })).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent(/These pins are from/);

@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCurrentUser, buildError } from '../support/factories';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton, pressControl } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/timers';
 
 test('opens Sign-in without a session', async () => {
   const app = await renderApp({ isSignedIn: false });
@@ -33,7 +35,7 @@ test('returns to Sign-in when the server rejects the token', async () => {
 test('marks the pressed tab as selected', async () => {
   await renderApp();
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  await pressControl('tab', 'Profile');
 
   expect(await screen.findByRole('tab', { name: 'Profile', selected: true })).toBeOnTheScreen();
 });
@@ -44,8 +46,7 @@ test.each([
 ])('leads from an unknown route to $expectedPath', async ({ isSignedIn, expectedPath }) => {
   const app = await renderApp({ url: '/unknown/route', isSignedIn });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
-  await advanceTime(0);
+  await pressButton('Continue');
 
   expect(app.getPathname()).toBe(expectedPath);
 });

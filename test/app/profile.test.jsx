@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { createFakePushService } from '../../dev/fakes/pushService';
 import { buildCurrentUser, CURRENT_USER_ID } from '../support/factories';
 import { enterText, pressButton, pressControl } from '../support/interactions';
-import { getRequests } from '../support/mockApi';
-import { advanceTime, renderApp, SESSION_TOKEN } from '../support/renderApp';
+import { getRequestBodies, getRequests } from '../support/mockApi';
+import { renderApp, SESSION_TOKEN } from '../support/renderApp';
 import { pressMap } from '../support/StaticMapView';
+import { advanceTime } from '../support/timers';
 
 function renderProfile(options) {
   return renderApp({ url: '/profile', ...options });
@@ -95,7 +96,7 @@ describe('editing', () => {
 
     await pressButton('This is my neighborhood');
 
-    expect(getRequests(api, 'patch', '/me').at(-1).body).toEqual({ homePoint });
+    expect(getRequestBodies(api, 'patch', '/me').at(-1)).toEqual({ homePoint });
     expect(screen.getByText('Neighborhood updated')).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCurrentUser, buildError } from '../support/factories';
 import { pressButton } from '../support/interactions';
-import { getRequests } from '../support/mockApi';
+import { getRequests, stallResponse } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
 
 const PICKED_PHOTO = {
@@ -32,7 +32,7 @@ test('shows the upload progress', async () => {
   const { api } = await renderProfile();
   api.onPut('/me/photo').reply(({ onUploadProgress }) => {
     onUploadProgress({ progress: 0.4 });
-    return new Promise(() => {});
+    return stallResponse();
   });
 
   await pressButton('Add a profile photo');

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildError, buildPage, buildUser, CURRENT_USER_ID } from '../support/factories';
 import { enterText, pressButton, pressControl } from '../support/interactions';
-import { getRequests } from '../support/mockApi';
+import { getRequestBodies, getRequests } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
 
 function buildRating(comment) {
@@ -137,7 +137,7 @@ describe('ReportSheet', () => {
 
     await submitReport(' Asked for a deposit ');
 
-    expect(getRequests(api, 'post', '/reports')[0].body).toEqual({
+    expect(getRequestBodies(api, 'post', '/reports')[0]).toEqual({
       targetType: 'user',
       targetId: profile.id,
       reason: 'scam',

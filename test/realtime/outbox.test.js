@@ -23,7 +23,7 @@ async function createOutboxFixture() {
   return { outbox, server, onMessageSent };
 }
 
-test('hands over the stored message and removes its entry on ack', async () => {
+test('reports the stored message and removes its entry on ack', async () => {
   const { outbox, server, onMessageSent } = await createOutboxFixture();
 
   outbox.enqueueMessage(CONVERSATION_ID, 'On my way');

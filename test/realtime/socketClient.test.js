@@ -73,7 +73,7 @@ test('closes a connection on which an ack times out', async () => {
   const { server, socketClient } = await connectSocketClient();
   server.ackDelayMs = 2 * ACK_TIMEOUT_MS;
 
-  socketClient.sendHint('typing');
+  socketClient.sendBestEffort('typing');
   await jest.advanceTimersByTimeAsync(ACK_TIMEOUT_MS);
 
   expect(socketClient.isConnected()).toBe(false);

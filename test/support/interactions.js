@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from './renderApp';
+import { advanceTime, flushUpdates } from './timers';
 
 // Covers a mocked response and the delay between two sheets.
 const SETTLE_DURATION_MS = 200;
@@ -12,6 +12,11 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+export async function pressAndFlush(name) {
+  await pressButton(name);
+  await flushUpdates();
 }
 
 export async function enterText(label, text) {

@@ -45,3 +45,16 @@ export function getRequests(api, method, url) {
       body: typeof data === 'string' ? JSON.parse(data) : data,
     }));
 }
+
+export function getRequestBodies(api, method, url) {
+  return getRequests(api, method, url).map((request) => request.body);
+}
+
+export function getLatestParams(api, url) {
+  return getRequests(api, 'get', url).at(-1).params;
+}
+
+/** A reply handler that leaves its request pending. */
+export function stallResponse() {
+  return new Promise(() => {});
+}

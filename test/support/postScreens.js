@@ -1,6 +1,7 @@
 import { buildCurrentUser, buildPost } from './factories';
 import { enterText, pressControl } from './interactions';
-import { advanceTime, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
+import { advanceTime } from './timers';
 
 const INITIAL_LOAD_DURATION_MS = 200;
 

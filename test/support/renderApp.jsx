@@ -7,6 +7,7 @@ import { openUserStore } from '../../src/storage/userStore';
 import { buildCurrentUser } from './factories';
 import { createFakeDeviceServices } from './fakeServices';
 import { createMockApi } from './mockApi';
+import { advanceTime } from './timers';
 
 export const SESSION_TOKEN = 'test-session-token';
 
@@ -17,11 +18,6 @@ async function storeSession(secureStore, user) {
     CREDENTIALS_KEY,
     JSON.stringify({ token: SESSION_TOKEN, userId: user.id }),
   );
-}
-
-/** Runs the fake timers, and the promises between them, for `durationMs`. */
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /**

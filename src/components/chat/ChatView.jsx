@@ -8,7 +8,7 @@ import { useChatOverlays } from '../../hooks/chat/useChatOverlays';
 import { useIsOtherUserTyping } from '../../hooks/chat/useIsOtherUserTyping';
 import { useMessageAnnouncements } from '../../hooks/chat/useMessageAnnouncements';
 import { useMessages } from '../../hooks/chat/useMessages';
-import { isFreshOffer } from '../../utils/conversationRules';
+import { shouldSuggestReplies } from '../../utils/conversationRules';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
@@ -62,7 +62,7 @@ export function ChatView({ conversation }) {
       <ChatFooter
         conversation={conversation}
         overlays={overlays}
-        hasSuggestedReplies={isFreshOffer({ conversation, history, outboxEntries })}
+        hasSuggestedReplies={shouldSuggestReplies({ conversation, history, outboxEntries })}
         onSend={() => listRef.current?.scrollToEnd()}
       />
       {overlays.isMenuOpen && (

@@ -16,7 +16,7 @@ export function ConversationPreview({ conversation, isUnread }) {
   return <LastMessagePreview conversation={conversation} isUnread={isUnread} />;
 }
 
-// A message can be refused after the user has left its chat, so a failure is shown here too.
+// A message can be refused after the user has left its conversation, so a failure is shown here too.
 function OutboxPreview({ entries }) {
   const { t } = useTranslation();
   const failedEntry = entries.find((entry) => entry.error);

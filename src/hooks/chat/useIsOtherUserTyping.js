@@ -12,8 +12,8 @@ export function useIsOtherUserTyping({ id: conversationId, otherUser }) {
   useEffect(() => {
     let expiryTimer = null;
 
-    const unsubscribeFromTyping = socketClient.subscribe('typing', (hint) => {
-      if (hint.conversationId === conversationId) {
+    const unsubscribeFromTyping = socketClient.subscribe('typing', (event) => {
+      if (event.conversationId === conversationId) {
         setIsTyping(true);
         clearTimeout(expiryTimer);
         expiryTimer = setTimeout(() => setIsTyping(false), TYPING_TIMEOUT_MS);

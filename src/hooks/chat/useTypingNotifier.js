@@ -5,7 +5,7 @@ import { useRealtime } from '../../providers/RealtimeProvider';
 // Shorter than the recipient's TYPING_TIMEOUT_MS, so the hint stays on during continuous typing.
 export const TYPING_THROTTLE_MS = 3000;
 
-/** Sends the current user's typing hint, at most once in TYPING_THROTTLE_MS. */
+/** Sends the current user's typing indicator, at most once in TYPING_THROTTLE_MS. */
 export function useTypingNotifier(conversationId) {
   const { socketClient } = useRealtime();
   const lastSentAtMs = useRef(0);
@@ -14,7 +14,7 @@ export function useTypingNotifier(conversationId) {
     notifyTyping() {
       if (Date.now() - lastSentAtMs.current >= TYPING_THROTTLE_MS) {
         lastSentAtMs.current = Date.now();
-        socketClient.sendHint('typing', { conversationId });
+        socketClient.sendBestEffort('typing', { conversationId });
       }
     },
 

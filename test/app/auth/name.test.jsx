@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCurrentUser } from '../../support/factories';
 import { enterText, pressButton } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
+import { getRequestBodies, getRequests } from '../../support/mockApi';
 import { renderApp } from '../../support/renderApp';
 
 function renderNameScreen() {
@@ -19,7 +19,7 @@ test('saves the trimmed name and continues to Location Permission', async () => 
 
   await submitName('  דנה ל. ');
 
-  expect(getRequests(app.api, 'patch', '/me')).toMatchObject([{ body: { displayName: 'דנה ל.' } }]);
+  expect(getRequestBodies(app.api, 'patch', '/me')).toMatchObject([{ displayName: 'דנה ל.' }]);
   expect(app.getPathname()).toBe('/location');
 });
 

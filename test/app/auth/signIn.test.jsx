@@ -4,16 +4,16 @@ import { setDeviceLocale } from '../../support/deviceLocale';
 import { buildError } from '../../support/factories';
 import { API_URL } from '../../support/fakeServices';
 import { enterText, pressButton, pressControl } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
-import { advanceTime } from '../../support/renderApp';
+import { getRequestBodies, stallResponse } from '../../support/mockApi';
 import { renderSignIn, submitPhoneNumber } from '../../support/signIn';
+import { advanceTime } from '../../support/timers';
 
 function getPhoneInput() {
   return screen.getByLabelText('Your phone number');
 }
 
 function getRequestedNumbers(api) {
-  return getRequests(api, 'post', '/auth/request-code').map(({ body }) => body.phoneE164);
+  return getRequestBodies(api, 'post', '/auth/request-code').map((body) => body.phoneE164);
 }
 
 test.each(['050-234-5678', '+972 050 2345678'])('sends %s as +972502345678', async (text) => {
@@ -70,7 +70,7 @@ test('shows the remaining lockout of a locked number', async () => {
 
 test('ignores the submit key while a request is pending', async () => {
   const { api } = await renderSignIn();
-  api.onPost('/auth/request-code').reply(() => new Promise(() => {}));
+  api.onPost('/auth/request-code').reply(stallResponse);
   await submitPhoneNumber();
 
   fireEvent(getPhoneInput(), 'submitEditing');

@@ -6,9 +6,9 @@ import { OtpInput } from 'react-native-otp-entry';
 import { setDeviceLocale } from '../../support/deviceLocale';
 import { buildCurrentUser, buildError } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
-import { advanceTime } from '../../support/renderApp';
+import { getRequestBodies } from '../../support/mockApi';
 import { enterCode, renderSignIn, submitPhoneNumber } from '../../support/signIn';
+import { advanceTime } from '../../support/timers';
 
 async function renderCodeScreen(options) {
   const app = await renderSignIn(options);
@@ -17,7 +17,7 @@ async function renderCodeScreen(options) {
 }
 
 function getSubmittedCodes(api) {
-  return getRequests(api, 'post', '/auth/verify').map(({ body }) => body.code);
+  return getRequestBodies(api, 'post', '/auth/verify').map((body) => body.code);
 }
 
 describe('code entry', () => {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { createChatFixture, pressAndFlush, submitMessage, typeDraft } from '../../support/chat';
+import { createChatFixture, submitMessage, typeDraft } from '../../support/chat';
 import { CURRENT_USER_ID } from '../../support/factories';
+import { pressAndFlush } from '../../support/interactions';
 import { getTexts } from '../../support/realtime';
 
 test('sends the trimmed draft and clears it', async () => {
@@ -31,10 +32,16 @@ test('disables Send for a draft of only spaces and invisible marks', async () =>
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
-test('accepts 2,000 code points and explains why one more is refused', async () => {
+test('accepts a draft of 2,000 code points', async () => {
   await createChatFixture().openApp();
+
   typeDraft('🙂'.repeat(2000));
+
   expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+});
+
+test('refuses a draft of 2,001 code points', async () => {
+  await createChatFixture().openApp();
 
   typeDraft('🙂'.repeat(2001));
 

@@ -2,15 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { MessageBubble } from '../../../src/components/chat/MessageBubble';
-import {
-  createChatFixture,
-  flushUpdates,
-  pressAndFlush,
-  submitMessage,
-  typeDraft,
-} from '../../support/chat';
+import { createChatFixture, submitMessage, typeDraft } from '../../support/chat';
 import { buildError, buildUser, CURRENT_USER_ID } from '../../support/factories';
-import { getRequests } from '../../support/mockApi';
+import { pressAndFlush } from '../../support/interactions';
+import { getRequestBodies } from '../../support/mockApi';
+import { flushUpdates } from '../../support/timers';
 
 jest.mock('../../../src/components/chat/MessageBubble', () => ({
   MessageBubble: jest.fn(
@@ -49,13 +45,21 @@ describe('rendering', () => {
   });
 });
 
-test('shows Hebrew text right to left and selectable in the English layout', async () => {
+test('shows Hebrew text right to left in the English layout', async () => {
   const chat = createChatFixture();
   const { text } = chat.storeMessage({ text: 'צריך מברג Phillips קטן' });
 
   await chat.openApp();
 
   expect(screen.getByText(text)).toHaveStyle({ writingDirection: 'rtl' });
+});
+
+test('makes the text of a message selectable', async () => {
+  const chat = createChatFixture();
+  const { text } = chat.storeMessage({ text: '12 Herzl Street' });
+
+  await chat.openApp();
+
   expect(screen.getByText(text)).toHaveProp('selectable', true);
 });
 
@@ -150,8 +154,8 @@ describe('menu', () => {
     fireEvent.press(screen.getByRole('radio', { name: /scam/i }));
     await pressAndFlush('Send report');
 
-    expect(getRequests(api, 'post', '/reports')).toMatchObject([
-      { body: { targetType: 'message', targetId: message.id } },
+    expect(getRequestBodies(api, 'post', '/reports')).toMatchObject([
+      { targetType: 'message', targetId: message.id },
     ]);
   });
 

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createChatFixture, flushUpdates, pressAndFlush } from '../../support/chat';
+import { createChatFixture } from '../../support/chat';
 import { buildError, buildUser, CURRENT_USER_ID } from '../../support/factories';
+import { pressAndFlush } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
+import { flushUpdates } from '../../support/timers';
 
 const TEXT_FIELDS = { lastMessageType: 'text', lastMessagePreview: 'See you at 5!' };
 

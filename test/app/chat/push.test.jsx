@@ -1,21 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakePushService } from '../../../dev/fakes/pushService';
-import {
-  createChatFixture,
-  flushUpdates,
-  pressAndFlush,
-  runAndFlush,
-  setAppState,
-} from '../../support/chat';
+import { setAppState } from '../../support/appState';
+import { createChatFixture } from '../../support/chat';
 import { buildConversation, buildPost } from '../../support/factories';
-import { getRequests } from '../../support/mockApi';
+import { pressAndFlush } from '../../support/interactions';
+import { getRequestBodies } from '../../support/mockApi';
 import { renderApp } from '../../support/renderApp';
+import { flushUpdates, runAndFlush } from '../../support/timers';
 
 const SUGGESTION_TITLE = 'Know when a neighbor answers';
 
 function getUploadedTokens(api) {
-  return getRequests(api, 'patch', '/me').flatMap(({ body }) => body.pushToken ?? []);
+  return getRequestBodies(api, 'patch', '/me').flatMap((body) => body.pushToken ?? []);
 }
 
 async function openInbox(pushOptions, appOptions) {
@@ -106,7 +103,7 @@ describe('the suggestion after an offer', () => {
 });
 
 describe('a notification', () => {
-  test('opens its chat when tapped', async () => {
+  test('opens its conversation when tapped', async () => {
     const { chat, pushService, getPathname } = await openInbox();
 
     await runAndFlush(() => pushService.triggerReceive({ path: chat.path, wasTapped: true }));
@@ -114,7 +111,7 @@ describe('a notification', () => {
     expect(getPathname()).toBe(chat.path);
   });
 
-  test('opens its chat from a cold start', async () => {
+  test('opens its conversation from a cold start', async () => {
     const chat = createChatFixture();
     const pushService = createFakePushService({ launchPath: chat.path });
 

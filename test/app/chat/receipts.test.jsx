@@ -4,17 +4,11 @@ import { router } from 'expo-router';
 import { TYPING_TIMEOUT_MS } from '../../../src/hooks/chat/useIsOtherUserTyping';
 import { TYPING_THROTTLE_MS } from '../../../src/hooks/chat/useTypingNotifier';
 import { PING_INTERVAL_MS } from '../../../src/realtime/realtimeClient';
-import {
-  createChatFixture,
-  flushUpdates,
-  pressAndFlush,
-  runAndFlush,
-  scrollMessageList,
-  setAppState,
-  submitMessage,
-  typeDraft,
-} from '../../support/chat';
-import { advanceTime } from '../../support/renderApp';
+import { setAppState } from '../../support/appState';
+import { createChatFixture, submitMessage, typeDraft } from '../../support/chat';
+import { pressAndFlush } from '../../support/interactions';
+import { scrollMessageList } from '../../support/messageList';
+import { advanceTime, flushUpdates, runAndFlush } from '../../support/timers';
 
 function isLastMessageConfirmed({ server }, event) {
   return server.getPayloads(event).at(-1)?.upToMessageId === server.messages.at(-1).id;
@@ -61,7 +55,7 @@ describe('a received message', () => {
     expect(isLastMessageConfirmed(chat, 'message:read')).toBe(false);
   });
 
-  test('is read when it replaces the typing hint on screen', async () => {
+  test('is read when it replaces the typing indicator on screen', async () => {
     const chat = createChatFixture();
     await chat.openApp();
     await scrollMessageList(0);
@@ -85,7 +79,7 @@ describe('a received message', () => {
     expect(isLastMessageConfirmed(chat, 'message:read')).toBe(true);
   });
 
-  test('is not read while another screen covers the chat', async () => {
+  test('is not read while another screen covers the conversation', async () => {
     const chat = createChatFixture();
     await chat.openApp();
     await scrollMessageList(0);
@@ -96,7 +90,7 @@ describe('a received message', () => {
     expect(isLastMessageConfirmed(chat, 'message:read')).toBe(false);
   });
 
-  test('is counted in the pill and not read while the list is scrolled up', async () => {
+  test('is counted as new and not read while the list is scrolled up', async () => {
     const chat = createChatFixture();
     chat.storeNumberedMessages(17);
     await chat.openApp();
@@ -125,7 +119,7 @@ describe('a received message', () => {
   });
 });
 
-describe('typing hint', () => {
+describe('typing indicator', () => {
   test('is shown until it expires', async () => {
     const chat = createChatFixture();
     await chat.openApp();
@@ -161,7 +155,7 @@ describe('typing hint', () => {
 });
 
 describe('presence', () => {
-  test('stays current while the chat is open', async () => {
+  test('stays current while the conversation is open', async () => {
     const chat = createChatFixture({ presence: 'online' });
     await chat.openApp();
     expect(screen.getByText('online')).toBeOnTheScreen();

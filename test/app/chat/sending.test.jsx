@@ -1,23 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { router } from 'expo-router';
 
-import {
-  createChatFixture,
-  flushUpdates,
-  getListedTexts,
-  pressAndFlush,
-  runAndFlush,
-  submitMessage,
-} from '../../support/chat';
+import { createChatFixture, submitMessage } from '../../support/chat';
 import { buildCurrentUser, buildError } from '../../support/factories';
+import { pressAndFlush } from '../../support/interactions';
+import { getListedTexts } from '../../support/messageList';
 import { getTexts } from '../../support/realtime';
+import { flushUpdates, runAndFlush } from '../../support/timers';
 
-const HOUR_MS = 3_600_000;
-
-test('shows a sent message once, with the sent tick', async () => {
+test('shows a sent message once, with the delivery status "sent"', async () => {
   await createChatFixture().openApp();
 
   await submitMessage('On my way');
@@ -37,7 +32,7 @@ test('shows "sending" offline and sends on reconnect', async () => {
   expect(screen.getByLabelText(/^You: On my way/)).toHaveAccessibleName(/, sent$/);
 });
 
-test('shows a queued message in a chat whose history was never loaded', async () => {
+test('shows a queued message in a conversation whose history was never loaded', async () => {
   const app = await createChatFixture().openApp({ url: '/inbox' });
   await app.setOnline(false);
   await pressAndFlush(/Avi M\./);
@@ -65,9 +60,9 @@ test('sends queued messages in order after a restart on the Feed', async () => {
 test('keeps the server order when the clock is an hour fast for one message', async () => {
   const chat = createChatFixture();
   await chat.openApp();
-  jest.setSystemTime(Date.now() + HOUR_MS);
+  jest.setSystemTime(Date.now() + millisecondsInHour);
   await submitMessage('Text 1');
-  jest.setSystemTime(Date.now() - HOUR_MS);
+  jest.setSystemTime(Date.now() - millisecondsInHour);
 
   await chat.receiveMessage({ text: 'Text 2' });
 
@@ -81,8 +76,7 @@ test('neither keeps nor sends a queued message after an offline sign-out', async
   await submitMessage('Private text');
   await runAndFlush(() => router.dismissTo('/profile'));
   await pressAndFlush('Sign out');
-  fireEvent.press(screen.getAllByRole('button', { name: /Sign out/i }).at(-1));
-  await flushUpdates();
+  await pressAndFlush('Sign out everywhere');
   app.unmount();
 
   await chat.openApp({ url: '/inbox', user: buildCurrentUser({ id: randomUUID() }) });

@@ -3,14 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { MAX_BACKOFF_DELAY_MS } from '../../../src/realtime/backoff';
 import { MAX_PERSISTED_MESSAGE_COUNT } from '../../../src/realtime/messageCache';
 import { PING_INTERVAL_MS } from '../../../src/realtime/realtimeClient';
-import {
-  createChatFixture,
-  flushUpdates,
-  getListedTexts,
-  scrollMessageList,
-  setAppState,
-} from '../../support/chat';
-import { advanceTime } from '../../support/renderApp';
+import { returnToForeground } from '../../support/appState';
+import { createChatFixture } from '../../support/chat';
+import { getListedTexts, scrollMessageList } from '../../support/messageList';
+import { advanceTime, flushUpdates } from '../../support/timers';
 
 describe('a message whose event was lost appears', () => {
   async function openChatAndLoseEvent() {
@@ -32,8 +28,7 @@ describe('a message whose event was lost appears', () => {
   test('on return to the foreground', async () => {
     await openChatAndLoseEvent();
 
-    await setAppState('background');
-    await setAppState('active');
+    await returnToForeground();
 
     expect(screen.getByText('Missed')).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { buildError } from '../../support/factories';
 import { enterText, pressButton, pressControl } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
+import { getRequestBodies } from '../../support/mockApi';
 import { buildOwnPost, createWriteReply, renderPost } from '../../support/postScreens';
 
 const NEW_TITLE = 'Two hands to carry a bookcase';
@@ -24,7 +24,7 @@ async function renderRetitledEditor() {
 }
 
 function getChanges(app) {
-  return getRequests(app.api, 'patch', POST_PATH).map(({ body }) => body);
+  return getRequestBodies(app.api, 'patch', POST_PATH);
 }
 
 test('sends a changed title without the point or the past date', async () => {

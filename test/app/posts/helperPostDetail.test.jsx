@@ -10,7 +10,7 @@ import {
   CURRENT_USER_ID,
 } from '../../support/factories';
 import { pressButton, pressControl } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
+import { getRequestBodies, stallResponse } from '../../support/mockApi';
 import { renderPost } from '../../support/postScreens';
 import { getMapProps } from '../../support/StaticMapView';
 
@@ -72,8 +72,8 @@ test('reports the post', async () => {
   await pressControl('radio', /Spam/);
   await pressButton('Send report');
 
-  expect(getRequests(app.api, 'post', '/reports')).toMatchObject([
-    { body: { targetType: 'post', targetId: post.id } },
+  expect(getRequestBodies(app.api, 'post', '/reports')).toMatchObject([
+    { targetType: 'post', targetId: post.id },
   ]);
 });
 
@@ -166,7 +166,7 @@ describe('cached Feed row', () => {
 
   test('is shown before the response arrives', async () => {
     const app = await renderFeed();
-    app.api.onGet(POST_PATH).reply(() => new Promise(() => {}));
+    app.api.onGet(POST_PATH).reply(stallResponse);
 
     await openFeedRow();
 

@@ -5,9 +5,8 @@ import { setDeviceLocale } from '../../support/deviceLocale';
 import { buildError, buildPage } from '../../support/factories';
 import { pressButton, pressControl } from '../../support/interactions';
 import { buildOwnPost, renderPost } from '../../support/postScreens';
-import { advanceTime } from '../../support/renderApp';
+import { flushCacheWrites } from '../../support/timers';
 
-const CACHE_WRITE_DELAY_MS = 2000;
 const openPost = buildOwnPost({ offerCount: 2 });
 const donePost = buildOwnPost({ title: 'Fix a dripping tap', status: 'done', offerCount: 1 });
 
@@ -84,7 +83,7 @@ test('opens Post Detail from a row', async () => {
 
 test('shows the cached posts after an offline restart', async () => {
   const app = await renderMyPosts([openPost]);
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+  await flushCacheWrites();
   app.unmount();
 
   await renderMyPosts([], { isOnline: false });

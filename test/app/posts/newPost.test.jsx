@@ -4,17 +4,17 @@ import { createFakeLocationService } from '../../../dev/fakes/locationService';
 import { createFakePushService } from '../../../dev/fakes/pushService';
 import { buildError, HOME_POINT } from '../../support/factories';
 import { enterText, pressButton, pressControl } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
+import { getRequestBodies, getRequests, stallResponse } from '../../support/mockApi';
 import { buildOwnPost, renderFilledEditor, renderPost } from '../../support/postScreens';
-import { advanceTime } from '../../support/renderApp';
 import { pressMap } from '../../support/StaticMapView';
+import { advanceTime, resolveAfter } from '../../support/timers';
 
 const OTHER_POINT = { lat: 32.1, lng: 34.8 };
 const post = buildOwnPost();
 
 async function publishPost(app) {
   await pressButton('Publish');
-  return getRequests(app.api, 'post', '/posts').at(-1)?.body;
+  return getRequestBodies(app.api, 'post', '/posts').at(-1);
 }
 
 async function selectLocation(optionName) {
@@ -65,7 +65,7 @@ describe('publishing', () => {
 
   test('ignores a second press while the request is pending', async () => {
     const app = await renderFilledEditor(post);
-    app.api.onPost('/posts').reply(() => new Promise(() => {}));
+    app.api.onPost('/posts').reply(stallResponse);
 
     await publishPost(app);
     await publishPost(app);
@@ -194,8 +194,7 @@ describe('location', () => {
   test('keeps text that is typed while the position is pending', async () => {
     const positionDelayMs = 2000;
     const app = await renderWithLocation();
-    app.services.locationService.getCurrentPoint = () =>
-      new Promise((resolve) => setTimeout(resolve, positionDelayMs, OTHER_POINT));
+    app.services.locationService.getCurrentPoint = () => resolveAfter(positionDelayMs, OTHER_POINT);
 
     await selectLocation('Where I am now');
     await enterText('Details', 'Second floor.');

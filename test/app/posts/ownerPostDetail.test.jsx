@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildConversation, buildError, buildPage, buildUser } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
+import { getRequestBodies, getRequests, stallResponse } from '../../support/mockApi';
 import { buildOwnPost, createWriteReply, renderPost } from '../../support/postScreens';
 
 const post = buildOwnPost({ offerCount: 2 });
@@ -147,8 +147,8 @@ describe('transitions', () => {
 
     await pressButton('Yes, choose');
 
-    expect(getRequests(api, 'put', `${POST_PATH}/helper`)).toMatchObject([
-      { body: { helperId: offer.helperId } },
+    expect(getRequestBodies(api, 'put', `${POST_PATH}/helper`)).toMatchObject([
+      { helperId: offer.helperId },
     ]);
   });
 
@@ -165,7 +165,7 @@ describe('transitions', () => {
   test('opens the rating form after Mark done, before the conversation is refetched', async () => {
     const { api } = await renderWithOffers(assignedPost);
     api.onPost(`${POST_PATH}/complete`).reply(200, { ...assignedPost, status: 'done' });
-    api.onGet(`/conversations/${offer.id}`).reply(() => new Promise(() => {}));
+    api.onGet(`/conversations/${offer.id}`).reply(stallResponse);
 
     await pressButton('Mark done');
     await pressButton('Yes, it’s done');

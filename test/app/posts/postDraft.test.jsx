@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildError } from '../../support/factories';
 import { enterText, pressButton } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
+import { getRequestBodies } from '../../support/mockApi';
 import { buildOwnPost, renderFilledEditor, renderPost } from '../../support/postScreens';
 
 const NEW_TITLE = 'Water my plants next week';
@@ -52,11 +52,11 @@ describe('retry after a lost response', () => {
   }
 
   function getClientIds(app) {
-    return getRequests(app.api, 'post', '/posts').map(({ body }) => body.clientId);
+    return getRequestBodies(app.api, 'post', '/posts').map((body) => body.clientId);
   }
 
   function getUpdates(app) {
-    return getRequests(app.api, 'patch', `/posts/${post.id}`).map(({ body }) => body);
+    return getRequestBodies(app.api, 'patch', `/posts/${post.id}`);
   }
 
   test('sends the same clientId after a restart', async () => {
@@ -125,10 +125,8 @@ describe('Post again', () => {
   test('publishes a copy without the past date', async () => {
     const app = await publishCopy();
 
-    expect(getRequests(app.api, 'post', '/posts')).toMatchObject([
-      {
-        body: { title: NEW_TITLE, body: closedPost.body, point: closedPost.point, neededBy: null },
-      },
+    expect(getRequestBodies(app.api, 'post', '/posts')).toMatchObject([
+      { title: NEW_TITLE, body: closedPost.body, point: closedPost.point, neededBy: null },
     ]);
   });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildConversation, buildError } from '../../support/factories';
 import { enterText, pressButton, pressControl } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
+import { getRequestBodies } from '../../support/mockApi';
 import { renderApp } from '../../support/renderApp';
 
 const conversation = buildConversation({ post: { status: 'done' }, isAssignedHelper: true });
@@ -23,7 +23,7 @@ async function renderRate(overrides) {
 
 async function sendRating(app) {
   await pressButton('Send rating');
-  return getRequests(app.api, 'post', RATINGS_PATH).map(({ body }) => body);
+  return getRequestBodies(app.api, 'post', RATINGS_PATH);
 }
 
 async function renderFilledForm(comment = 'On time.') {

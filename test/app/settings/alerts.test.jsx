@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { CATEGORIES } from '../../../src/constants/categories';
 import { pressButton, pressControl } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
+import { getRequestBodies, stallResponse } from '../../support/mockApi';
 import { renderApp } from '../../support/renderApp';
 
 const DEFAULT_SETTINGS = { isEnabled: false, categories: [], radiusKm: 3 };
@@ -21,7 +21,7 @@ async function renderAlerts(settings) {
 }
 
 function getSavedSettings(api) {
-  return getRequests(api, 'put', '/me/alerts').at(-1).body;
+  return getRequestBodies(api, 'put', '/me/alerts').at(-1);
 }
 
 test('selecting a category enables alerts', async () => {
@@ -58,7 +58,7 @@ test('disabling alerts keeps the categories', async () => {
 
 test('accumulates changes while a save is pending', async () => {
   const { api } = await renderAlerts(DEFAULT_SETTINGS);
-  api.onPut('/me/alerts').reply(() => new Promise(() => {}));
+  api.onPut('/me/alerts').reply(stallResponse);
 
   await pressControl('checkbox', 'Moving');
   await pressControl('checkbox', 'Advice');

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildError } from '../../support/factories';
 import { enterText, pressButton } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { getRequestBodies } from '../../support/mockApi';
+import { renderApp } from '../../support/renderApp';
+import { advanceTime } from '../../support/timers';
 
 const NO_ADDRESS = { email: null, isConfirmed: false };
 const UNCONFIRMED_ADDRESS = { email: 'dana@example.com', isConfirmed: false };
@@ -32,7 +33,7 @@ test('saves a pasted address without its spaces and direction marks', async () =
 
   await submitEmail('\u202Adana@example.com\u202C ');
 
-  expect(getRequests(api, 'put', '/me/email')[0].body).toEqual({ email: 'dana@example.com' });
+  expect(getRequestBodies(api, 'put', '/me/email')[0]).toEqual({ email: 'dana@example.com' });
 });
 
 test('keeps an invalid address beside its error', async () => {
@@ -69,7 +70,7 @@ test('resends the confirmation link', async () => {
 
   await pressButton('Send the link again');
 
-  expect(getRequests(api, 'put', '/me/email')[0].body).toEqual({ email: 'dana@example.com' });
+  expect(getRequestBodies(api, 'put', '/me/email')[0]).toEqual({ email: 'dana@example.com' });
 });
 
 test('shows the retry time of a rate-limited resend', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakePushService } from '../../../dev/fakes/pushService';
 import { pressButton, pressControl } from '../../support/interactions';
-import { getRequests } from '../../support/mockApi';
+import { getRequests, stallResponse } from '../../support/mockApi';
 import { renderApp } from '../../support/renderApp';
 
 function renderNotifications({ pushStatus = 'granted', mockResponses } = {}) {
@@ -30,7 +30,7 @@ test.each([
 
 test('shows a change before the server responds', async () => {
   const { api } = await renderNotifications();
-  api.onPatch('/me').reply(() => new Promise(() => {}));
+  api.onPatch('/me').reply(stallResponse);
 
   await pressControl('switch', 'Messages');
 
