@@ -2636,7 +2636,8 @@ components:
       type: object
       properties:
         code:
-          type: string
+          allOf:
+          - $ref: '#/components/schemas/ErrorCode'
           description: Stable identifier by which a client selects its text.
         message:
           type: string
@@ -2654,6 +2655,29 @@ components:
       required:
       - code
       - message
+    ErrorCode:
+      type: string
+      enum:
+      - account_suspended
+      - already_rated
+      - internal_error
+      - invalid_code
+      - invalid_post_status
+      - method_not_allowed
+      - not_authenticated
+      - not_found
+      - open_post_limit
+      - payload_too_large
+      - permission_denied
+      - post_removed
+      - profile_incomplete
+      - rate_limited
+      - recipient_deleted
+      - self_offer_forbidden
+      - service_unavailable
+      - user_blocked
+      - validation_failed
+      - verification_locked
     Health:
       type: object
       properties:

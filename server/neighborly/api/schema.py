@@ -3,16 +3,32 @@
 from http import HTTPStatus
 from typing import Any
 
-from drf_spectacular.utils import OpenApiResponse
+from drf_spectacular.utils import OpenApiResponse, extend_schema_field
 from rest_framework import serializers
 
 from neighborly.core.camel_case import camelize_name
+from neighborly.core.errors import DomainError
 
 ERROR_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/Error"}}}
 
 
+def _collect_error_codes(base_class: type[DomainError]) -> set[str]:
+    codes: set[str] = set()
+    for subclass in base_class.__subclasses__():
+        codes |= {subclass.code, *_collect_error_codes(subclass)}
+    return codes
+
+
+ERROR_CODES = sorted(_collect_error_codes(DomainError))
+
+
+@extend_schema_field({"type": "string", "enum": ERROR_CODES}, component_name="ErrorCode")
+class ErrorCodeField(serializers.CharField):
+    pass
+
+
 class ErrorSerializer(serializers.Serializer):
-    code = serializers.CharField(help_text="Stable identifier by which a client selects its text.")
+    code = ErrorCodeField(help_text="Stable identifier by which a client selects its text.")
     message = serializers.CharField(help_text="Technical English, for logs.")
     field_errors = serializers.DictField(
         child=serializers.ListField(child=serializers.CharField()), required=False
