@@ -53,7 +53,7 @@ def list_inbox_ids(
     return [conversation_id for _, conversation_id in merged_keys[:row_count]]
 
 
-def list_unblocked_conversations(post: Post) -> QuerySet[Conversation]:
+def select_unblocked_conversations(post: Post) -> QuerySet[Conversation]:
     return post.conversations.exclude(helper_id__in=get_blocked_user_ids(post.author_id))
 
 
@@ -61,16 +61,16 @@ def get_unread_count(user_id: UUID) -> int:
     own_unread_count = Case(
         When(requester_id=user_id, then="requester_unread_count"), default="helper_unread_count"
     )
-    conversations = _list_unread_conversations(user_id)
+    conversations = _select_unread_conversations(user_id)
     return int(conversations.aggregate(total=Sum(own_unread_count, default=0))["total"])
 
 
-def list_undelivered_conversations(user_id: UUID) -> QuerySet[Conversation]:
+def select_undelivered_conversations(user_id: UUID) -> QuerySet[Conversation]:
     own_watermark = Case(
         When(requester_id=user_id, then="requester_last_delivered_sequence_number"),
         default="helper_last_delivered_sequence_number",
     )
-    return _list_unread_conversations(user_id).filter(last_sequence_number__gt=own_watermark)
+    return _select_unread_conversations(user_id).filter(last_sequence_number__gt=own_watermark)
 
 
 def list_messages_before(conversation: Conversation, sequence_number: int | None) -> MessagePage:
@@ -89,7 +89,7 @@ def list_messages_after(conversation: Conversation, sequence_number: int) -> Mes
     return MessagePage(results=messages, has_more=last_number < conversation.last_sequence_number)
 
 
-def _list_unread_conversations(user_id: UUID) -> QuerySet[Conversation]:
+def _select_unread_conversations(user_id: UUID) -> QuerySet[Conversation]:
     return Conversation.objects.filter(
         Q(requester_id=user_id, requester_unread_count__gt=0)
         | Q(helper_id=user_id, helper_unread_count__gt=0)

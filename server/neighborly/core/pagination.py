@@ -38,11 +38,9 @@ class Page(Generic[ModelT]):
     next_cursor: str | None
 
 
-def paginate_queryset(
-    queryset: QuerySet[ModelT], *, cursor: Cursor | None, timestamp_field: str = "created_at"
-) -> Page[ModelT]:
-    remaining_rows = order_from_cursor(queryset, cursor=cursor, timestamp_field=timestamp_field)
-    return build_page(list(remaining_rows[: PAGE_SIZE + 1]), timestamp_field=timestamp_field)
+def paginate_queryset(queryset: QuerySet[ModelT], *, cursor: Cursor | None) -> Page[ModelT]:
+    remaining_rows = order_from_cursor(queryset, cursor=cursor)
+    return build_page(list(remaining_rows[: PAGE_SIZE + 1]))
 
 
 def order_from_cursor(

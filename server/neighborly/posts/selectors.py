@@ -53,7 +53,7 @@ def set_distances(posts: Iterable[Post], viewer_point: Point | None) -> None:
         post.distance_km = round(distance_km, DISTANCE_DECIMAL_PLACES)
 
 
-def list_own_posts(*, author: User, status: str | None) -> QuerySet[Post]:
+def select_own_posts(*, author: User, status: str | None) -> QuerySet[Post]:
     posts = select_posts_for_display().filter(author=author, removed_at__isnull=True)
     return posts.filter(status=status) if status else posts
 

@@ -4,7 +4,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from neighborly.chat.models import MessageType
-from neighborly.chat.selectors import list_unblocked_conversations
+from neighborly.chat.selectors import select_unblocked_conversations
 from neighborly.chat.services.messages import add_status_events
 from neighborly.core.events import emit_event_on_commit
 from neighborly.posts.models import Post, PostStatus
@@ -32,7 +32,7 @@ def apply_transition(post: Post, status: PostStatus, *, actor_id: UUID) -> None:
 
     event_types = EVENT_TYPES_BY_STATUS[status]
     message_types = {}
-    for conversation in list_unblocked_conversations(post).select_for_update():
+    for conversation in select_unblocked_conversations(post).select_for_update():
         if conversation.helper_id == post.helper_id:
             message_types[conversation] = event_types.for_assigned_helper
         else:
@@ -57,5 +57,5 @@ def emit_post_removed(post: Post) -> None:
 
 
 def _list_participant_ids(post: Post) -> list[UUID]:
-    helper_ids = list_unblocked_conversations(post).values_list("helper_id", flat=True)
+    helper_ids = select_unblocked_conversations(post).values_list("helper_id", flat=True)
     return [post.author_id, *helper_ids]

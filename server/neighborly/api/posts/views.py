@@ -32,7 +32,7 @@ from neighborly.core.errors import ValidationFailedError
 from neighborly.core.pagination import paginate_queryset
 from neighborly.core.serializers import serialize_instance
 from neighborly.posts.feed import FeedFilter, get_feed_page, list_pins
-from neighborly.posts.selectors import list_own_posts, set_distances
+from neighborly.posts.selectors import select_own_posts, set_distances
 from neighborly.workflows.posts import edit_post, remove_post
 from neighborly.workflows.publishing import publish_post
 from neighborly.workflows.selectors import annotate_viewer_state
@@ -111,7 +111,7 @@ class OwnPostListView(APIView):
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         query = validate_query(OwnPostsQuerySerializer, request)
-        posts = list_own_posts(author=request.user, status=query.get("status"))
+        posts = select_own_posts(author=request.user, status=query.get("status"))
         page = paginate_queryset(
             annotate_viewer_state(posts, request.user), cursor=query.get("cursor")
         )

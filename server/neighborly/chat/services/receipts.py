@@ -11,7 +11,7 @@ from rest_framework.fields import DateTimeField
 
 from neighborly.chat.guards import lock_conversation
 from neighborly.chat.models import Conversation, Message
-from neighborly.chat.selectors import list_undelivered_conversations
+from neighborly.chat.selectors import select_undelivered_conversations
 from neighborly.core.errors import NotFoundError
 from neighborly.core.events import emit_event_on_commit
 
@@ -37,7 +37,7 @@ def mark_read(*, conversation_id: UUID, user_id: UUID, up_to_message_id: UUID) -
 
 def mark_all_delivered(user_id: UUID) -> None:
     """Confirm what arrived while the user had no socket, locking one conversation at a time."""
-    for conversation in list_undelivered_conversations(user_id):
+    for conversation in select_undelivered_conversations(user_id):
         message = conversation.messages.get(sequence_number=conversation.last_sequence_number)
         mark_delivered(
             conversation_id=conversation.id, user_id=user_id, up_to_message_id=message.id
