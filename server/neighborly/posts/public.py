@@ -13,7 +13,13 @@ PHONE_NUMBER_MASK = "•••"
 # Broader than a phone number parser, because a mistyped number identifies its owner too.
 DATE_OR_PHONE_NUMBER_PATTERN = re.compile(
     r"""
-    (?P<date> (?: \d\d? [.-] \d\d? [.-] 20\d\d | 20\d\d - \d\d - \d\d ) (?!\d) )
+    (?P<date>
+        \d\d? [.-] \d\d? [.-] 20\d\d (?!\d)  # 10.01.2030
+        | 20\d\d - \d\d - \d\d (?!\d)  # 2030-01-10
+        | \d\d? \. \d\d? \s? [-–] \s? \d\d? \. \d\d? (?![.-]?\d)  # 10.01-12.01
+    )
+    # Slashes and commas also separate dates and amounts, so they count only in this grouping.
+    | \d{2,3} [/,] \d{3} [/,] \d{4}
     # Seven or more digits, separated by spaces, dots, brackets, dashes or direction marks.
     | [+(]* \d (?: [\s.()_\-\u05be\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212]* \d ){6,}
     """,

@@ -45,6 +45,8 @@ def test_unknown_slug_is_not_found(anonymous_client):
         ("Call 050-234-5678 today", "Call ••• today"),
         ("Call +972 (0)50 234 5678", "Call •••"),
         ("Call (03) 523 4567", "Call •••"),
+        ("Call 050/234/5678", "Call •••"),
+        ("Call 05.02-34.56.78", "Call •••"),
         ("Call 050.234.5678", "Call •••"),
         ("Call 050 – 234 – 5678", "Call •••"),
         ("Call 0 5 0 2 3 4 5 6 7 8", "Call •••"),
@@ -64,6 +66,7 @@ def test_phone_number_in_the_title_is_masked(anonymous_client, title, expected_t
     [
         "Moving on 10.01.2030 18:00",
         "Moving on 2030-01-10",
+        "Plants 10.01-12.01",
         "Plants 10/01-12/01, 10:00-12:00",
         "A 140x200 bed to floor 12",
     ],
