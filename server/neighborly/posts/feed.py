@@ -3,6 +3,7 @@
 The ids are selected first, from the feed index alone, and the rows are loaded afterwards.
 """
 
+import re
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from itertools import chain
@@ -33,6 +34,8 @@ MAX_PIN_COUNT = 300
 MAX_LISTED_CELL_COUNT = 1000
 FIRST_WINDOW_AGE = timedelta(days=1)
 SECOND_WINDOW_AGE = timedelta(days=30)
+# Each keyboard types these differently, so a search treats them as word separators.
+QUOTATION_MARK_PATTERN = re.compile("['\"‘’“”׳״]")
 
 
 @dataclass(frozen=True)
@@ -102,7 +105,7 @@ def _filter_posts(feed_filter: FeedFilter) -> QuerySet[Post]:
         posts = posts.filter(category=feed_filter.category)
     if blocked_user_ids := get_blocked_user_ids(feed_filter.viewer_id):
         posts = posts.exclude(author_id__in=blocked_user_ids)
-    for word in split_words(feed_filter.search_query):
+    for word in split_words(QUOTATION_MARK_PATTERN.sub(" ", feed_filter.search_query)):
         posts = posts.filter(Q(title__icontains=word) | Q(body__icontains=word))
     return posts
 

@@ -27,9 +27,16 @@ def test_search_skips_a_post_that_lacks_a_word(api_client, post, search_query):
     assert search_posts(api_client, search_query) == []
 
 
-@pytest.mark.parametrize("search_query", ["B%w", "B_rrow", "\\", "'"])
+@pytest.mark.parametrize("search_query", ["B%w", "B_rrow", "\\"])
 def test_sql_metacharacters_are_literal(api_client, post, search_query):
     assert search_posts(api_client, search_query) == []
+
+
+@pytest.mark.parametrize("search_query", ["can't", 'ממ"ד', "“door”"])
+def test_search_ignores_the_form_of_quotation_marks(api_client, search_query):
+    post = PostFactory(title="Can’t open the door", body="הדלת של הממ״ד")
+
+    assert search_posts(api_client, search_query) == [post.id]
 
 
 def test_search_stays_within_the_radius_and_category(api_client):
