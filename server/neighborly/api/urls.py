@@ -13,6 +13,7 @@ urlpatterns = [
     path("", include("neighborly.api.status_changes.urls")),
     path("", include("neighborly.api.users.urls")),
     path("", include("neighborly.api.alerts.urls")),
+    path("", include("neighborly.api.blocks.urls")),
     path("", include("neighborly.api.email.urls")),
     path("", include("neighborly.api.public.urls")),
     path("", include("neighborly.api.reports.urls")),

@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.parsers import MultiPartParser
@@ -7,8 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from neighborly.accounts.images import convert_to_profile_jpeg
-from neighborly.accounts.selectors import get_own_profile, list_users_blocked_by
-from neighborly.accounts.services.blocks import block_user, unblock_user
+from neighborly.accounts.selectors import get_own_profile
 from neighborly.accounts.services.photos import remove_photo, replace_photo
 from neighborly.accounts.services.profile import update_profile
 from neighborly.api.me.serializers import (
@@ -16,9 +14,7 @@ from neighborly.api.me.serializers import (
     PhotoUploadSerializer,
     ProfileSerializer,
 )
-from neighborly.api.pagination import PageQuerySerializer
-from neighborly.api.requests import AuthenticatedRequest, validate_body, validate_query
-from neighborly.api.users.serializers import PublicUserPageSerializer
+from neighborly.api.requests import AuthenticatedRequest, validate_body
 from neighborly.workflows.accounts import delete_account
 
 
@@ -54,27 +50,3 @@ class ProfilePhotoView(APIView):
     @extend_schema(operation_id="deletePhoto", responses={200: CurrentUserSerializer})
     def delete(self, request: AuthenticatedRequest) -> Response:
         return Response(CurrentUserSerializer(remove_photo(user=request.user)).data)
-
-
-class BlockListView(APIView):
-    @extend_schema(
-        operation_id="listBlockedUsers",
-        parameters=[PageQuerySerializer],
-        responses=PublicUserPageSerializer,
-    )
-    def get(self, request: AuthenticatedRequest) -> Response:
-        cursor = validate_query(PageQuerySerializer, request).get("cursor")
-        page = list_users_blocked_by(request.user, cursor=cursor)
-        return Response(PublicUserPageSerializer(page).data)
-
-
-class BlockView(APIView):
-    @extend_schema(operation_id="blockUser", request=None, responses={204: None})
-    def put(self, request: AuthenticatedRequest, user_id: UUID) -> Response:
-        block_user(blocker=request.user, blocked_id=user_id)
-        return Response(status=HTTPStatus.NO_CONTENT)
-
-    @extend_schema(operation_id="unblockUser", responses={204: None})
-    def delete(self, request: AuthenticatedRequest, user_id: UUID) -> Response:
-        unblock_user(blocker=request.user, blocked_id=user_id)
-        return Response(status=HTTPStatus.NO_CONTENT)

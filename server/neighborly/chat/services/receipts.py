@@ -62,7 +62,7 @@ def _record_delivery(last_message: Message, *, user_id: UUID, now: datetime) -> 
         return 0
 
     conversation.save_changes({watermark_field: last_message.sequence_number})
-    return _select_received(last_message, user_id, watermark).update(delivered_at=now)
+    return _select_received_messages(last_message, user_id, watermark).update(delivered_at=now)
 
 
 def _record_reading(last_message: Message, *, user_id: UUID, now: datetime) -> int:
@@ -73,7 +73,7 @@ def _record_reading(last_message: Message, *, user_id: UUID, now: datetime) -> i
     if last_message.sequence_number <= watermark:
         return 0
 
-    read_count = _select_received(last_message, user_id, watermark).update(read_at=now)
+    read_count = _select_received_messages(last_message, user_id, watermark).update(read_at=now)
     conversation.save_changes(
         {
             role.last_read_field: last_message.sequence_number,
@@ -83,7 +83,9 @@ def _record_reading(last_message: Message, *, user_id: UUID, now: datetime) -> i
     return read_count
 
 
-def _select_received(last_message: Message, user_id: UUID, watermark: int) -> QuerySet[Message]:
+def _select_received_messages(
+    last_message: Message, user_id: UUID, watermark: int
+) -> QuerySet[Message]:
     """Return the messages to `user_id` above `watermark`, up to and including `last_message`."""
     messages = last_message.conversation.messages.exclude(sender_id=user_id)
     return messages.filter(sequence_number__range=(watermark + 1, last_message.sequence_number))
