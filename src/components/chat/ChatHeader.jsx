@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { usePresence } from '../../hooks/chat/usePresence';
 import { navigateBack } from '../../utils/navigation';
 import { getDisplayName } from '../../utils/users';
 import { AppText } from '../ui/AppText';
@@ -9,8 +10,10 @@ import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/IconButton';
 import { UserText } from '../ui/UserText';
 
-export function ChatHeader({ conversation: { otherUser, presence }, isTyping, onOpenMenu }) {
+export function ChatHeader({ conversation, isTyping, onOpenMenu }) {
   const { t } = useTranslation();
+  const { otherUser } = conversation;
+  const presence = usePresence(conversation);
   const activity = isTyping ? 'typing' : presence;
 
   return (

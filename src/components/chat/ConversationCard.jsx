@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { usePresence } from '../../hooks/chat/usePresence';
 import { formatInboxTime, getPostAppearance } from '../../utils/conversationLabels';
 import { getDisplayName } from '../../utils/users';
 import { AppText } from '../ui/AppText';
@@ -18,6 +19,7 @@ import { ConversationPreview } from './ConversationPreview';
 export function ConversationCard({ conversation, isPostShown = false }) {
   const { t } = useTranslation();
   const { otherUser, unreadCount } = conversation;
+  const presence = usePresence(conversation);
   const isUnread = unreadCount > 0;
 
   return (
@@ -25,7 +27,7 @@ export function ConversationCard({ conversation, isPostShown = false }) {
       onPress={() => router.navigate(`/conversations/${conversation.id}`)}
       className="flex-row items-center gap-3"
     >
-      <Avatar user={otherUser} size={52} isOnline={conversation.presence === 'online'} />
+      <Avatar user={otherUser} size={52} isOnline={presence === 'online'} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           <UserText weight="medium" align="start" numberOfLines={1} className="flex-1">

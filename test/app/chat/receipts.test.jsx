@@ -166,6 +166,14 @@ describe('presence', () => {
     expect(screen.getByText('seen recently')).toBeOnTheScreen();
   });
 
+  test('is hidden offline, where the cached value cannot be refreshed', async () => {
+    const app = await createChatFixture({ presence: 'online' }).openApp();
+
+    await app.setOnline(false);
+
+    expect(screen.queryByText('online')).toBeNull();
+  });
+
   test('is sent on connect and every 30 s, in the foreground only', async () => {
     const chat = createChatFixture();
     await chat.openApp();
