@@ -16,7 +16,9 @@ export const queryKeys = {
   posts: ['posts'],
   feed: (filters) => ['posts', 'feed', filters],
   pins: (filters) => ['posts', 'pins', filters],
+  myPostLists: ['posts', 'own'],
   myPosts: (status) => ['posts', 'own', status],
+  postDetails: ['posts', 'detail'],
   post: (postId) => ['posts', 'detail', postId],
 
   conversations: ['conversations'],

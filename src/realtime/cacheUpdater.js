@@ -31,9 +31,11 @@ export function createCacheUpdater({ queryClient, messageCache }) {
   }
 
   /** Refetches whatever a missed event could have changed. */
-  function syncConversations() {
+  function syncQueries() {
     refreshConversations();
     invalidateQueries(queryKeys.messages);
+    invalidateQueries(queryKeys.postDetails);
+    invalidateQueries(queryKeys.myPostLists);
   }
 
   function applyMessage(message) {
@@ -61,7 +63,7 @@ export function createCacheUpdater({ queryClient, messageCache }) {
 
   function applyUnreadCount(unreadCount) {
     if (queryClient.getQueryData(queryKeys.unreadCount)?.unreadCount !== unreadCount) {
-      syncConversations();
+      syncQueries();
     }
   }
 
@@ -71,7 +73,7 @@ export function createCacheUpdater({ queryClient, messageCache }) {
     applyReadReceipt: (receipt) => applyReceipt('lastReadSequenceNumber', receipt),
     applyUnreadCount,
     refreshPosts,
-    syncConversations,
+    syncQueries,
     scheduleRefresh,
     cancelRefresh,
   };

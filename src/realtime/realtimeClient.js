@@ -44,7 +44,7 @@ export function createRealtimeClient({
   }
 
   function syncWithServer() {
-    cacheUpdater.syncConversations();
+    cacheUpdater.syncQueries();
     if (pingTimer !== null) {
       sendPing();
     }

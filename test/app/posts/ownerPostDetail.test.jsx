@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { MAX_BACKOFF_DELAY_MS } from '../../../src/realtime/backoff';
 import { buildConversation, buildError, buildPage, buildUser } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
 import { getRequestBodies, getRequests, stallResponse } from '../../support/mockApi';
 import { buildOwnPost, createWriteReply, renderPost } from '../../support/postScreens';
+import { advanceTime, flushUpdates } from '../../support/timers';
 
 const post = buildOwnPost({ offerCount: 2 });
 const POST_PATH = `/posts/${post.id}`;
@@ -105,6 +107,18 @@ describe('offers', () => {
     await pressButton(/Noa S\./);
 
     expect(app.getPathname()).toBe(`/conversations/${otherOffer.id}`);
+  });
+
+  test('shows an offer that was made while the socket was disconnected', async () => {
+    const { api, socketServer } = await renderPost({ ...post, offerCount: 0 });
+    await flushUpdates();
+    socketServer.disconnectSockets();
+    api.onGet(POST_PATH).reply(200, { ...post, offerCount: 1 });
+    api.onGet('/conversations').reply(200, buildPage([offer]));
+
+    await advanceTime(MAX_BACKOFF_DELAY_MS);
+
+    expect(await screen.findByText(offer.otherUser.displayName)).toBeOnTheScreen();
   });
 
   test('loads the next page on request', async () => {
