@@ -13,8 +13,6 @@ const SCREENS = [
 for (const { name, path, apiPath } of SCREENS) {
   defineScreenshots(`${name} query states`, async (context) => {
     const page = await context.openApp({ user: await createUser(), path });
-    // The first start in Hebrew reloads the page, which would abort another reload.
-    await page.getByRole('button', { name: context.t('actions.back') }).waitFor();
     await captureQueryStates(context, page, name, apiPath);
 
     await page.context().setOffline(true);

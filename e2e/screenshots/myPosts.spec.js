@@ -1,5 +1,5 @@
 import { callApi, createPost } from '../support/api';
-import { createPostScenario, POST_CONTENT } from '../support/postContent';
+import { assignScenarioHelper, createPostScenario, POST_CONTENT } from '../support/postContent';
 import { getButton, getCard, swipeCard } from '../support/posts';
 import { captureQueryStates } from '../support/queryStateScreenshots';
 import { defineScreenshots } from '../support/screenshots';
@@ -29,4 +29,19 @@ defineScreenshots('my posts', async (context) => {
   await emptyPage.getByText(t('myPosts.empty.noPosts.title')).waitFor();
   await captureScreen(emptyPage, 'my-posts-empty');
   await captureQueryStates(context, emptyPage, 'my-posts', '/me/posts');
+});
+
+defineScreenshots('my finished posts', async ({ openApp, captureScreen, t, language }) => {
+  const scenario = await createPostScenario(language);
+  await assignScenarioHelper(scenario);
+  await callApi(scenario.author, 'POST', `${scenario.postPath}/complete`);
+  const page = await openApp({ user: scenario.author, path: '/my-posts' });
+
+  await page.getByRole('radio', { name: t('myPosts.segments.done') }).click();
+  await getCard(page, scenario.post.title).waitFor();
+  await captureScreen(page, 'my-posts-done');
+
+  await page.getByRole('radio', { name: t('myPosts.segments.closed') }).click();
+  await page.getByText(t('myPosts.empty.closed.title')).waitFor();
+  await captureScreen(page, 'my-posts-empty-segment');
 });

@@ -10,6 +10,11 @@ function createStorageState({ token, ...user }) {
   return { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
 }
 
+/** The first start in Hebrew reloads the page before it renders, which aborts other navigation. */
+function waitForFirstRender(page) {
+  return page.locator('#root [role]').first().waitFor({ state: 'attached' });
+}
+
 export const test = baseTest.extend({
   /**
    * `openApp({user, path, device, ...contextOptions})` opens the app on a new fake phone, signed
@@ -36,6 +41,9 @@ export const test = baseTest.extend({
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
       await page.goto(path);
+      if (page.url().startsWith(APP_URL)) {
+        await waitForFirstRender(page);
+      }
       return page;
     });
 
