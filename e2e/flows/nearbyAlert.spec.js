@@ -17,7 +17,7 @@ test('a nearby post sends a push that opens it', async ({ openApp }) => {
   const registrationPromise = page.waitForResponse((response) =>
     response.request().postData()?.includes(token),
   );
-  await page.getByRole('button', { name: 'Allow notifications' }).click();
+  await page.getByRole('button', { name: 'Turn on notifications' }).click();
   await registrationPromise;
 
   const post = await createPost(neighbor);

@@ -137,7 +137,7 @@ describe('menu', () => {
     await createChatFixture(IN_PROGRESS_FIELDS).openApp();
 
     await pressAndFlush('Chat options');
-    await pressAndFlush('Unassign helper');
+    await pressAndFlush('Find another helper');
 
     expect(screen.getByRole('button', { name: 'Reopen request' })).toBeOnTheScreen();
   });

@@ -170,7 +170,7 @@ describe('transitions', () => {
     const { api } = await renderWithOffers(assignedPost);
     api.onDelete(`${POST_PATH}/helper`).reply(createWriteReply(api, post));
 
-    await pressButton('Unassign helper');
+    await pressButton('Find another helper');
     await pressButton('Reopen request');
 
     expect(screen.getByText('Open')).toBeOnTheScreen();

@@ -50,9 +50,9 @@ test('reverts a change that failed to save', async () => {
 test('requests an undetermined push permission', async () => {
   await renderNotifications({ pushStatus: 'undetermined' });
 
-  await pressButton('Allow notifications');
+  await pressButton('Turn on notifications');
 
-  expect(screen.getByText('Notifications are allowed on this phone.')).toBeOnTheScreen();
+  expect(screen.getByText('Notifications are on for this phone.')).toBeOnTheScreen();
 });
 
 test('offers the system settings when push is denied', async () => {
@@ -76,7 +76,7 @@ test('offers neither channel on a server without push and mail', async () => {
   });
 
   expect(await screen.findByText(/doesn’t send phone notifications/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Allow notifications|Email/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Turn on notifications|Email/ })).toBeNull();
 });
 
 test('marks an unconfirmed email address', async () => {
