@@ -17,6 +17,7 @@ function createPlatformProject(platform) {
     ),
     moduleNameMapper: {
       '^axios$': require.resolve('axios'),
+      '^yaml$': require.resolve('yaml'),
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { listSourceMatches } from './support/sourceFiles';
+
 const LOCALES_DIRECTORY = path.join(__dirname, '../assets/locales');
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|other)$/;
 const PLURAL_CATEGORIES = { en: ['one', 'other'], he: ['one', 'two', 'other'] };
@@ -45,6 +47,17 @@ test.each(listFileNames('en'))(
     expect(getPlaceholdersByKey('he', fileName)).toEqual(getPlaceholdersByKey('en', fileName));
   },
 );
+
+test('every literal key that src passes to t() exists', () => {
+  const definedKeys = listFileNames('en').flatMap((fileName) =>
+    Object.keys(getPlaceholdersByKey('en', fileName)),
+  );
+
+  const usedKeys = listSourceMatches('src', /\bt\(\s*'([^']+)'/g);
+
+  expect(usedKeys).toContain('actions.retry');
+  expect(usedKeys.filter((key) => !definedKeys.includes(key))).toEqual([]);
+});
 
 describe.each(['en', 'he'])('%s', (language) => {
   const files = listFileNames(language).map((fileName) => readLocaleFile(language, fileName));

@@ -1,7 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { parseSync, traverse } from '@babel/core';
+
+import { readSourceFiles } from './sourceFiles';
 
 const CLASS_HOLDER_PATTERN = /class(name|es)$/i;
 const PARSER_OPTIONS = { configFile: false, parserOpts: { plugins: ['jsx'] } };
@@ -12,9 +11,9 @@ function isClassHolder({ node }) {
   return CLASS_HOLDER_PATTERN.test(identifier?.name ?? '');
 }
 
-function listFileClasses(filePath) {
+function listFileClasses(source) {
   const classNames = [];
-  traverse(parseSync(readFileSync(filePath, 'utf8'), PARSER_OPTIONS), {
+  traverse(parseSync(source, PARSER_OPTIONS), {
     StringLiteral(literal) {
       const isComparisonOperand = literal.parentPath.isBinaryExpression();
       if (!isComparisonOperand && literal.findParent(isClassHolder)) {
@@ -27,8 +26,6 @@ function listFileClasses(filePath) {
 
 /** Unlike Tailwind's own scan, this keeps a misspelled class and skips words such as "inline". */
 export function listSourceClasses() {
-  const classNames = readdirSync('src', { recursive: true })
-    .filter((fileName) => /\.jsx?$/.test(fileName))
-    .flatMap((fileName) => listFileClasses(path.join('src', fileName)));
+  const classNames = readSourceFiles('src').flatMap(listFileClasses);
   return [...new Set(classNames)];
 }
