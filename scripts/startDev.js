@@ -29,7 +29,7 @@ const { result } = concurrently(
     // Expo prints its QR code only when it owns the terminal.
     { name: 'phone', command: 'expo start --go --port 8081', cwd: 'dev/phone', raw: true },
   ],
-  { killOthersOn: ['success', 'failure'], prefixColors: ['auto'] },
+  { killOthersOn: ['success', 'failure'], successCondition: 'first', prefixColors: ['auto'] },
 );
 
 result.catch(() => process.exit(1));

@@ -1,4 +1,4 @@
 const { runManagementCommand, runServerCommand } = require('./server');
 
 runManagementCommand(['compilemessages', '--ignore', '.*', '--verbosity', '0']);
-runServerCommand('pytest', process.argv.slice(2));
+runServerCommand('pytest', ['--numprocesses=auto', '--maxprocesses=4', ...process.argv.slice(2)]);

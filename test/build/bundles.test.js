@@ -5,6 +5,7 @@ import { createTemporaryDirectory, runExpo } from './releaseProject';
 
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 const MAX_BYTECODE_BYTES = 4_800_000;
+const EXPORT_TIMEOUT_MS = 900_000;
 
 describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
   const outputDirectory = createTemporaryDirectory();
@@ -19,7 +20,7 @@ describe.each(['android', 'ios'])('the %s release bundle', (platform) => {
     const bundlePath = path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
     bytecode = readFileSync(bundlePath);
     sourcePaths = JSON.parse(readFileSync(`${bundlePath}.map`)).sources;
-  });
+  }, EXPORT_TIMEOUT_MS);
 
   afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
