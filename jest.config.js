@@ -4,6 +4,9 @@ const ES_MODULE_PACKAGES = 'supercluster|kdbush';
 const PLATFORMS = ['ios', 'android'];
 const NODE_PROJECT_NAMES = ['integration', 'build'];
 
+// Ahead of UTC, so that a test fails when a UTC date is used as the local date.
+process.env.TZ = 'Asia/Jerusalem';
+
 function createPlatformProject(platform) {
   return {
     displayName: platform,

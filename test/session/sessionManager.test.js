@@ -134,6 +134,16 @@ describe('sign-out', () => {
     expect(manager.queryClient.getQueriesData({})).toEqual([]);
   });
 
+  test('discards a response that was cached between two sessions', async () => {
+    const manager = await startSignedInManager();
+    await manager.signOut();
+    await cacheQuery(manager, 'emailAddress');
+
+    await signInAs(manager, buildUser(), 'second-token');
+
+    expect(manager.queryClient.getQueriesData({})).toEqual([]);
+  });
+
   test('sends a pending logout before a new sign-in, also after a restart', async () => {
     await signOutOffline(await startSignedInManager());
 

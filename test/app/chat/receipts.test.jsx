@@ -8,6 +8,7 @@ import { setAppState } from '../../support/appState';
 import { createChatFixture, submitMessage, typeDraft } from '../../support/chat';
 import { pressAndFlush } from '../../support/interactions';
 import { scrollMessageList } from '../../support/messageList';
+import { stallResponse } from '../../support/mockApi';
 import { advanceTime, flushUpdates, runAndFlush } from '../../support/timers';
 
 function isLastMessageConfirmed({ server }, event) {
@@ -84,6 +85,17 @@ describe('a received message', () => {
     await chat.openApp();
     await scrollMessageList(0);
     await runAndFlush(() => router.push('/posts/new'));
+
+    await chat.receiveMessage({ text: 'Hello' });
+
+    expect(isLastMessageConfirmed(chat, 'message:read')).toBe(false);
+  });
+
+  test('is not read while an earlier message is missing', async () => {
+    const chat = createChatFixture();
+    const { api } = await chat.openApp();
+    api.onGet(`${chat.path}/messages`).reply(stallResponse);
+    chat.storeMessage({ text: 'Missed' });
 
     await chat.receiveMessage({ text: 'Hello' });
 

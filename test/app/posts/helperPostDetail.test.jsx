@@ -151,6 +151,16 @@ test('invites the assigned helper to rate a done post', async () => {
   expect(app.getPathname()).toBe(`/conversations/${conversation.id}/rate`);
 });
 
+test.each([
+  ['was not assigned', { helperId: null }],
+  ['has already rated', { helperId: CURRENT_USER_ID, hasRated: true }],
+])('shows no rating invitation to a helper who %s', async (_description, overrides) => {
+  await renderPost({ ...post, status: 'done', conversationId: conversation.id, ...overrides });
+
+  expect(screen.getByRole('button', { name: 'Open chat' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Rate .Avi/ })).toBeNull();
+});
+
 describe('cached Feed row', () => {
   function renderFeed() {
     return renderPost(post, {
