@@ -38,6 +38,10 @@ export function createFakePushService({
       this.badgeCount = count;
     },
 
+    async dismissNotifications() {
+      this.receivedPushes = [];
+    },
+
     /** Delivers `{path, wasTapped}`. Before any handler exists, it acts as a cold start. */
     triggerReceive(push) {
       this.receivedPushes.push(push);

@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
  * @property {(options?: {shouldPrompt?: boolean}) => Promise<PushRegistration>} register
  * @property {(handler: (push: {path: string, wasTapped: boolean}) => void) => () => void} onReceive
  * @property {(count: number) => Promise<unknown>} setBadgeCount Sets the app icon's badge.
+ * @property {() => Promise<void>} dismissNotifications Removes those that were delivered.
  *
  * @typedef {{status: 'granted', token: string} | {status: 'undetermined' | 'denied' | 'unavailable'}} PushRegistration
  */
@@ -76,4 +77,6 @@ export const pushService = {
   },
 
   setBadgeCount: (count) => Notifications.setBadgeCountAsync(count),
+
+  dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
 };

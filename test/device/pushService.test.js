@@ -9,6 +9,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-token' })),
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
@@ -119,4 +120,10 @@ test('setBadgeCount sets the app icon badge', () => {
   pushService.setBadgeCount(3);
 
   expect(Notifications.setBadgeCountAsync).toHaveBeenCalledWith(3);
+});
+
+test('dismissNotifications empties the notification center', () => {
+  pushService.dismissNotifications();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });

@@ -1,4 +1,5 @@
 import { useAppIconBadge } from '../../hooks/push/useAppIconBadge';
+import { usePushCleanup } from '../../hooks/push/usePushCleanup';
 import { usePushListener } from '../../hooks/push/usePushListener';
 import { usePushSuggestion } from '../../hooks/push/usePushSuggestion';
 import { usePushTokenSync } from '../../hooks/push/usePushTokenSync';
@@ -10,6 +11,7 @@ export function PushHost() {
   usePushTokenSync();
   usePushListener();
   useAppIconBadge();
+  usePushCleanup();
 
   return isShown && <PushPermissionSheet onAccept={acceptSuggestion} onClose={dismissSuggestion} />;
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../providers/ServicesProvider';
 import { useUnreadCount } from '../chat/useUnreadCount';
 
-/** Keeps the badge that notifications set equal to the unread count, and clears it at sign-out. */
+/** Keeps the badge that notifications set equal to the unread count. */
 export function useAppIconBadge() {
   const { pushService } = useServices();
   const unreadCount = useUnreadCount();
@@ -13,10 +13,4 @@ export function useAppIconBadge() {
       pushService.setBadgeCount(unreadCount);
     }
   }, [pushService, unreadCount]);
-
-  useEffect(() => {
-    return () => {
-      pushService.setBadgeCount(0);
-    };
-  }, [pushService]);
 }
