@@ -1,13 +1,14 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChatOverlays } from '../../hooks/chat/useChatOverlays';
 import { useIsOtherUserTyping } from '../../hooks/chat/useIsOtherUserTyping';
 import { useMessageAnnouncements } from '../../hooks/chat/useMessageAnnouncements';
 import { useMessages } from '../../hooks/chat/useMessages';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { shouldSuggestReplies } from '../../utils/conversationRules';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -28,6 +29,9 @@ export function ChatView({ conversation }) {
   const overlays = useChatOverlays();
   const { history, historyQuery, outboxEntries } = useMessages(conversation);
   const isTyping = useIsOtherUserTyping(conversation);
+  const isCompact = useIsCompactLayout();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isPostHeaderShown = !isCompact || !isKeyboardVisible;
   useMessageAnnouncements(conversation);
 
   // The keyboard covers the bottom inset. Everything above the footer shrinks to make room for it.
@@ -44,7 +48,9 @@ export function ChatView({ conversation }) {
           isTyping={isTyping}
           onOpenMenu={overlays.openMenu}
         />
-        <PostHeader conversation={conversation} onOpenSheet={overlays.openSheet} />
+        {isPostHeaderShown && (
+          <PostHeader conversation={conversation} onOpenSheet={overlays.openSheet} />
+        )}
         <View className="flex-1 bg-background pt-3">
           <HistoryState query={historyQuery}>
             <MessageList

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsCompactLayout } from '../../hooks/feed/useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { CreatePostButton } from '../posts/CreatePostButton';
 import { IconButton } from '../ui/IconButton';
 import { Wordmark } from '../ui/Wordmark';

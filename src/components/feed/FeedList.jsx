@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeed } from '../../hooks/feed/useFeed';
 import { useFeedFilters } from '../../hooks/feed/useFeedFilters';
-import { useIsCompactLayout } from '../../hooks/feed/useIsCompactLayout';
 import { useWidenFiltersAction } from '../../hooks/feed/useWidenFiltersAction';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { formatUpdateTime } from '../../utils/dates';
 import { getEmptyFeedText } from '../../utils/feedLabels';
 import { CreatePostButton } from '../posts/CreatePostButton';
