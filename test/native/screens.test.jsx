@@ -4,13 +4,14 @@ import { screen } from '@testing-library/react-native';
 import { t } from 'i18next';
 import { Dimensions } from 'react-native';
 
-import { flushUpdates, pressAndFlush } from '../support/chat';
 import { setDeviceLocale } from '../support/deviceLocale';
+import { pressAndFlush } from '../support/interactions';
 import { enableNativeStyles } from '../support/nativeStyles';
 import { renderApp } from '../support/renderApp';
 import { listViolations } from '../support/screenAudit';
 import { mockContentResponses } from '../support/screenContent';
 import { SCENARIOS_BY_ROUTE } from '../support/screenScenarios';
+import { flushUpdates } from '../support/timers';
 
 const SCENARIOS = Object.entries(SCENARIOS_BY_ROUTE).flatMap(([route, scenarios]) =>
   scenarios.map((scenario, index) => ({ route, index, buttonKeys: [], ...scenario })),

@@ -1,5 +1,6 @@
-import { createChatFixture, runAndFlush } from '../../support/chat';
+import { createChatFixture } from '../../support/chat';
 import { pressButton } from '../../support/interactions';
+import { runAndFlush } from '../../support/timers';
 
 async function openProfileWithNotification() {
   const chat = createChatFixture();

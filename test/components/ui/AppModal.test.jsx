@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
 import { Text } from 'react-native';
 
@@ -7,6 +7,7 @@ import {
   MODAL_DISMISS_DELAY_MS,
   ModalQueueProvider,
 } from '../../../src/providers/ModalQueueProvider';
+import { advanceTime } from '../../support/timers';
 
 jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 jest.useFakeTimers();
@@ -27,17 +28,13 @@ function getPresentedNames() {
   return screen.queryAllByRole('text').map((element) => element.props.children);
 }
 
-function waitForDismissal() {
-  return act(() => jest.advanceTimersByTimeAsync(MODAL_DISMISS_DELAY_MS));
-}
-
 beforeEach(() => useIsFocused.mockReturnValue(true));
 
 test('keeps the open modal when a second one mounts', async () => {
   render(<Modals names={['first']} />);
 
   screen.rerender(<Modals names={['second', 'first']} />);
-  await waitForDismissal();
+  await advanceTime(MODAL_DISMISS_DELAY_MS);
 
   expect(getPresentedNames()).toEqual(['first']);
 });
@@ -48,7 +45,7 @@ test('presents the next modal only after the previous one is dismissed', async (
   screen.rerender(<Modals names={['second']} />);
   expect(getPresentedNames()).toEqual([]);
 
-  await waitForDismissal();
+  await advanceTime(MODAL_DISMISS_DELAY_MS);
   expect(getPresentedNames()).toEqual(['second']);
 });
 
@@ -61,7 +58,7 @@ test('hides while its screen is not focused', async () => {
 
   useIsFocused.mockReturnValue(true);
   screen.rerender(<Modals names={['first']} />);
-  await waitForDismissal();
+  await advanceTime(MODAL_DISMISS_DELAY_MS);
   expect(getPresentedNames()).toEqual(['first']);
 });
 

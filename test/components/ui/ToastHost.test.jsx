@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../../src/components/ui/Button';
 import { ToastHost } from '../../../src/components/ui/ToastHost';
 import { ToastProvider, useToast } from '../../../src/providers/ToastProvider';
 import { renderComponent } from '../../support/renderComponent';
+import { advanceTime } from '../../support/timers';
 
 jest.useFakeTimers();
 
@@ -21,10 +22,6 @@ function ToastButtons() {
 
 function showToast(toastType) {
   fireEvent.press(screen.getByRole('button', { name: toastType }));
-}
-
-function advanceTime(durationMs) {
-  act(() => jest.advanceTimersByTime(durationMs));
 }
 
 beforeEach(() => {
@@ -45,22 +42,22 @@ test('announces the message', () => {
 test.each([
   ['success', 3000],
   ['error', 6000],
-])('shows the %s toast for %i ms', (toastType, durationMs) => {
+])('shows the %s toast for %i ms', async (toastType, durationMs) => {
   showToast(toastType);
 
-  advanceTime(durationMs - 1);
+  await advanceTime(durationMs - 1);
   expect(screen.getByRole('alert')).toBeOnTheScreen();
 
-  advanceTime(1);
+  await advanceTime(1);
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-test("does not hide a new toast on the previous toast's timer", () => {
+test("does not hide a new toast on the previous toast's timer", async () => {
   showToast('success');
-  advanceTime(2000);
+  await advanceTime(2000);
 
   showToast('error');
-  advanceTime(2000);
+  await advanceTime(2000);
 
   expect(screen.getByRole('alert')).toHaveTextContent('This request was removed.');
 });
