@@ -1,5 +1,7 @@
 import { callApi, createOfferScenario } from '../support/api';
+import { getConversationPath } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/locators';
 
 test("blocking hides the user's posts and ends the conversation", async ({ openApp }) => {
   const { requester, helper, conversation } = await createOfferScenario();
@@ -12,7 +14,7 @@ test("blocking hides the user's posts and ends the conversation", async ({ openA
 
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText('No requests nearby yet')).toBeVisible();
-  const blockedPage = await openApp({ user: requester, path: `/conversations/${conversation.id}` });
+  const blockedPage = await openApp({ user: requester, path: getConversationPath(conversation) });
   await expect(blockedPage.getByText('This chat is unavailable.')).toBeVisible();
 });
 
@@ -22,13 +24,13 @@ test("unblocking from Profile returns the user's posts to the Feed", async ({ op
   const page = await openApp({ user: helper });
   await expect(page.getByText('No requests nearby yet')).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Blocked neighbors' }).click();
   await page.getByRole('button', { name: `Unblock, ${requester.displayName}` }).click();
   await page.getByRole('button', { name: 'Yes, unblock' }).click();
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: 'Feed' }).click();
+  await openTab(page, 'Feed');
   await expect(page.getByRole('button', { name: post.title })).toBeVisible();
 });

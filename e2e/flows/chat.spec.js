@@ -1,15 +1,15 @@
-import { callApi, createNeighbor, createOfferScenario } from '../support/api';
-import { getChatPath, getOwnBubble, sendMessages, submitMessage } from '../support/chat';
+import { callApi, createNearbyUser, createOffer, createOfferScenario } from '../support/api';
+import { getConversationPath, getOwnBubble, sendMessages, submitMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
 const READ_RECEIPT_TIMEOUT_MS = 3000;
 
-test('shows the read tick within 3 s of the recipient opening the conversation', async ({
+test('shows the status "read" within 3 s of the recipient opening the conversation', async ({
   openApp,
 }) => {
   const { requester, helper, conversation } = await createOfferScenario();
   const requesterPage = await openApp({ user: requester, path: '/inbox' });
-  const helperPage = await openApp({ user: helper, path: getChatPath(conversation) });
+  const helperPage = await openApp({ user: helper, path: getConversationPath(conversation) });
   await submitMessage(helperPage, 'I can come at five');
   await expect(getOwnBubble(helperPage, 'I can come at five', 'delivered')).toBeVisible();
 
@@ -21,9 +21,9 @@ test('shows the read tick within 3 s of the recipient opening the conversation',
   });
 });
 
-test('shows only the sent tick while the recipient has no connection', async ({ openApp }) => {
+test('shows only the status "sent" while the recipient has no connection', async ({ openApp }) => {
   const { helper, conversation } = await createOfferScenario();
-  const page = await openApp({ user: helper, path: getChatPath(conversation) });
+  const page = await openApp({ user: helper, path: getConversationPath(conversation) });
 
   await submitMessage(page, 'I can come at five');
 
@@ -32,7 +32,7 @@ test('shows only the sent tick while the recipient has no connection', async ({ 
 
 test('shows that the other user is online, then typing', async ({ openApp }) => {
   const { requester, helper, conversation } = await createOfferScenario();
-  const path = getChatPath(conversation);
+  const path = getConversationPath(conversation);
   const helperPage = await openApp({ user: helper, path });
   await expect.poll(() => callApi(requester, 'GET', path)).toMatchObject({ presence: 'online' });
   const requesterPage = await openApp({ user: requester, path });
@@ -51,20 +51,22 @@ test('updates the Inbox and its badge live with push denied', async ({ openApp }
   const page = await openApp({ user: requester, path: '/inbox', device });
   await expect(page.getByRole('tab', { name: 'Inbox, 1 unread' })).toBeVisible();
 
-  const secondHelper = await createNeighbor(requester, 'Noa S.');
-  const conversation = await callApi(secondHelper, 'POST', `/posts/${post.id}/offers`);
+  const secondHelper = await createNearbyUser(requester, 'Noa S.');
+  const conversation = await createOffer(secondHelper, post);
   await sendMessages(secondHelper, conversation, ['I have a van']);
 
   await expect(page.getByRole('tab', { name: 'Inbox, 3 unread' })).toBeVisible();
   // FlashList recycles its rows, so their DOM order is not their order on screen.
-  const newRowBox = await page.getByRole('button', { name: 'I have a van' }).boundingBox();
-  const oldRowBox = await page.getByRole('button', { name: 'Avi M.' }).boundingBox();
-  expect(newRowBox.y).toBeLessThan(oldRowBox.y);
+  await expect(async () => {
+    const newRowBox = await page.getByRole('button', { name: 'I have a van' }).boundingBox();
+    const oldRowBox = await page.getByRole('button', { name: 'Avi M.' }).boundingBox();
+    expect(newRowBox.y).toBeLessThan(oldRowBox.y);
+  }).toPass();
 });
 
 test('shows "Post removed" in an open conversation, which stays writable', async ({ openApp }) => {
   const { requester, helper, post, conversation } = await createOfferScenario();
-  const page = await openApp({ user: helper, path: getChatPath(conversation) });
+  const page = await openApp({ user: helper, path: getConversationPath(conversation) });
   await expect(page.getByText('You offered to help')).toBeVisible();
 
   await callApi(requester, 'DELETE', `/posts/${post.id}`);

@@ -1,9 +1,11 @@
 import { createClientAddressOptions, signInWithCode } from '../support/account';
 import { createOfferScenario, createUser } from '../support/api';
+import { getConversationPath } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/locators';
 
 async function deleteAccount(page) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByRole('button', { name: 'Delete for good' }).click();
@@ -17,7 +19,7 @@ test('the other participant keeps a read-only conversation with "Former neighbor
 
   await deleteAccount(await openApp({ user: requester }));
 
-  const page = await openApp({ user: helper, path: `/conversations/${conversation.id}` });
+  const page = await openApp({ user: helper, path: getConversationPath(conversation) });
   await expect(page.getByText('Former neighbor', { exact: true })).toBeVisible();
   await expect(page.getByText('You can still read the chat.')).toBeVisible();
 });

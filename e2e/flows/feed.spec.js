@@ -1,6 +1,6 @@
 import { offsetPoint } from '../../src/utils/geo';
-import { createNeighbor, createPost, createUser } from '../support/api';
 import { API_URL } from '../support/addresses';
+import { createNearbyUser, createPost, createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 
 const MAX_OPEN_POST_COUNT = 10;
@@ -10,7 +10,7 @@ async function createNumberedPosts(user, postCount) {
   let author;
   for (let index = 0; index < postCount; index += 1) {
     if (index % MAX_OPEN_POST_COUNT === 0) {
-      author = await createNeighbor(user);
+      author = await createNearbyUser(user);
     }
     await createPost(author, { title: `Request ${index + 1}` });
   }
@@ -18,7 +18,9 @@ async function createNumberedPosts(user, postCount) {
 
 test('a wider radius adds a farther post', async ({ openApp }) => {
   const user = await createUser();
-  const post = await createPost(user, { point: offsetPoint(user.homePoint, { northKm: 4.5, eastKm: 0 }) });
+  const post = await createPost(user, {
+    point: offsetPoint(user.homePoint, { northKm: 4.5, eastKm: 0 }),
+  });
   const page = await openApp({ user });
   await expect(page.getByText('No requests nearby yet')).toBeVisible();
 

@@ -1,4 +1,4 @@
-import { createNeighbor, createPost, createUser } from '../support/api';
+import { createNearbyUser, createPost, createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 
 /** Returns the `words` of the element's text in the order that they are drawn, left to right. */
@@ -32,7 +32,7 @@ for (const locale of ['he-IL', 'en-IL']) {
     await createPost(author, { title: 'צריך מברג Phillips קטן' });
     await createPost(author, { title: 'Ride to יפו today!' });
 
-    const page = await openApp({ user: await createNeighbor(author), locale });
+    const page = await openApp({ user: await createNearbyUser(author), locale });
 
     const hebrewWords = await sortWordsByPosition(page.getByText('Phillips'), [
       'צריך',

@@ -1,19 +1,14 @@
 import {
   callApi,
-  createNeighbor,
+  createNearbyUser,
   createOfferScenario,
   createPost,
   createUser,
 } from '../support/api';
+import { getConversationPath } from '../support/chat';
 import { expect, test } from '../support/fixtures';
-import {
-  fetchPost,
-  fillNewPost,
-  getAtHomeOptions,
-  getButton,
-  getCard,
-  publishPost,
-} from '../support/posts';
+import { getButton, getCard } from '../support/locators';
+import { fetchPost, fillNewPost, getLocatedUserOptions, publishPost } from '../support/posts';
 
 async function assignHelper(page) {
   await getButton(page, 'Choose as helper').click();
@@ -35,7 +30,7 @@ async function sendRating(page, stars) {
 test("an offer opens Chat and appears in the author's Inbox", async ({ openApp }) => {
   const author = await createUser();
   const post = await createPost(author);
-  const helperPage = await openApp(getAtHomeOptions(await createNeighbor(author)));
+  const helperPage = await openApp(getLocatedUserOptions(await createNearbyUser(author)));
 
   await getCard(helperPage, post.title).click();
   await getButton(helperPage, 'Offer help').click();
@@ -73,7 +68,7 @@ test('assigning a helper removes the post from the Feed', async ({ openApp }) =>
 
 test('a second rating of the same post is refused', async ({ openApp }) => {
   const { requester, helper, conversation } = await createOfferScenario();
-  const conversationPath = `/conversations/${conversation.id}`;
+  const conversationPath = getConversationPath(conversation);
   const page = await openApp({ user: requester, path: conversationPath });
   await assignHelper(page);
   await completePost(page);
@@ -92,11 +87,11 @@ test('a second rating of the same post is refused', async ({ openApp }) => {
 test('two users complete an exchange of help through the UI alone', async ({ openApp }) => {
   const title = 'Two hands to carry a sofa';
   const requester = await createUser();
-  const requesterPage = await openApp(getAtHomeOptions(requester));
+  const requesterPage = await openApp(getLocatedUserOptions(requester));
   await fillNewPost(requesterPage, title);
   await publishPost(requesterPage);
 
-  const helperPage = await openApp(getAtHomeOptions(await createNeighbor(requester)));
+  const helperPage = await openApp(getLocatedUserOptions(await createNearbyUser(requester)));
   await getCard(helperPage, title).click();
   await getButton(helperPage, 'Offer help').click();
   await helperPage.getByRole('textbox', { name: 'Message' }).fill('I am free at five');

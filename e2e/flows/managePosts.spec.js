@@ -2,7 +2,8 @@ import en from '../../assets/locales/en';
 import he from '../../assets/locales/he';
 import { createPost, createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { fetchPost, getButton, getCard, swipeCard } from '../support/posts';
+import { getButton, getCard } from '../support/locators';
+import { fetchPost, swipeCard } from '../support/posts';
 
 async function openMyPosts(openApp, options) {
   const author = await createUser();

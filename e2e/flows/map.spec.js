@@ -1,10 +1,10 @@
 import { offsetPoint } from '../../src/utils/geo';
-import { createNeighbor, createPost, createUser } from '../support/api';
+import { createNearbyUser, createPost, createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 
 test('a pin opens Post Detail', async ({ openApp }) => {
   const user = await createUser();
-  const post = await createPost(await createNeighbor(user));
+  const post = await createPost(await createNearbyUser(user));
   const page = await openApp({ user, path: '/map' });
 
   await page.getByRole('button', { name: post.title }).click();
@@ -29,7 +29,10 @@ test('posts on one point open as a list', async ({ openApp }) => {
 test('a cluster zooms in until its pins separate', async ({ openApp }) => {
   const user = await createUser();
   await createPost(user, { title: 'Fix a tap' });
-  await createPost(user, { title: 'Carry a sofa', point: offsetPoint(user.homePoint, { northKm: 0.8, eastKm: 0 }) });
+  await createPost(user, {
+    title: 'Carry a sofa',
+    point: offsetPoint(user.homePoint, { northKm: 0.8, eastKm: 0 }),
+  });
   const page = await openApp({ user, path: '/map' });
   await page.getByRole('radio', { name: '10 km' }).click();
 

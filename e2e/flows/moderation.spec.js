@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { API_URL } from '../support/addresses';
-import { createNeighbor, createPost, createUser } from '../support/api';
+import { createNearbyUser, createPost, createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 
 async function submitReport(page) {
@@ -28,7 +28,7 @@ async function applyDecision(adminPage, { reportedText, decision }) {
 test('a moderator removes a reported post', async ({ openApp, page: adminPage }) => {
   const author = await createUser();
   const post = await createPost(author, { title: `Send me ${randomInt(1_000_000)} shekels` });
-  const page = await openApp({ user: await createNeighbor(author), path: `/posts/${post.id}` });
+  const page = await openApp({ user: await createNearbyUser(author), path: `/posts/${post.id}` });
   await page.getByRole('button', { name: 'Report' }).click();
   await submitReport(page);
 

@@ -1,6 +1,7 @@
-import { callApi, createNeighbor, createPost, createUser, listDevRecords } from '../support/api';
+import { callApi, createNearbyUser, createPost, createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { createEmailAddress, findMailLink, getNoonTimeZone, waitForMail } from '../support/mail';
+import { tapPush, waitForPush, waitForTokenUpload } from '../support/push';
 
 async function subscribeToMovingAlerts(openApp) {
   const user = await createUser();
@@ -8,26 +9,21 @@ async function subscribeToMovingAlerts(openApp) {
   await page.getByRole('button', { name: 'I can help with' }).click();
   await page.getByRole('checkbox', { name: 'Moving' }).click();
   await expect.poll(() => callApi(user, 'GET', '/me/alerts')).toMatchObject({ isEnabled: true });
-  return { page, neighbor: await createNeighbor(user) };
+  return { page, neighbor: await createNearbyUser(user) };
 }
 
 test('a nearby post sends a push that opens it', async ({ openApp }) => {
   const { page, neighbor } = await subscribeToMovingAlerts(openApp);
   const token = await page.evaluate(() => window.fakeDevice.pushService.token);
-  const registrationPromise = page.waitForResponse((response) =>
-    response.request().postData()?.includes(token),
-  );
+  const uploadPromise = waitForTokenUpload(page, token);
   await page.getByRole('button', { name: 'Turn on notifications' }).click();
-  await registrationPromise;
+  await uploadPromise;
 
   const post = await createPost(neighbor);
 
-  await expect.poll(() => listDevRecords('push', { token })).toMatchObject([{ body: post.title }]);
-  const [push] = await listDevRecords('push', { token });
-  await page.evaluate(
-    ({ path }) => window.fakeDevice.pushService.triggerReceive({ path, wasTapped: true }),
-    push.data,
-  );
+  const push = await waitForPush(token);
+  expect(push.body).toBe(post.title);
+  await tapPush(page, push);
   await expect(page.getByRole('button', { name: 'Offer help' })).toBeVisible();
 });
 

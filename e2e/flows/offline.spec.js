@@ -1,7 +1,8 @@
 import { APP_URL } from '../support/addresses';
 import { createOfferScenario } from '../support/api';
-import { getChatPath, getOwnBubble, sendMessages, submitMessage } from '../support/chat';
+import { getConversationPath, getOwnBubble, sendMessages, submitMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/locators';
 
 /** A phone has the app installed, so its files are served from outside the offline browser. */
 async function restartOffline(page) {
@@ -18,8 +19,8 @@ function getPersistedCache(page, user) {
 
 test('shows "sending" offline and delivers on reconnect', async ({ openApp }) => {
   const { requester, helper, conversation } = await createOfferScenario();
-  const requesterPage = await openApp({ user: requester, path: getChatPath(conversation) });
-  const helperPage = await openApp({ user: helper, path: getChatPath(conversation) });
+  const requesterPage = await openApp({ user: requester, path: getConversationPath(conversation) });
+  const helperPage = await openApp({ user: helper, path: getConversationPath(conversation) });
   await expect(helperPage.getByText('You offered to help')).toBeVisible();
 
   await helperPage.context().setOffline(true);
@@ -39,7 +40,7 @@ test('starts offline with the cached Feed, Inbox and conversation', async ({ ope
   const postCard = page.getByRole('button', { name: post.title });
   const inboxRow = page.getByRole('button', { name: 'The gate is the green one' });
   await expect(postCard).toBeVisible();
-  await page.getByRole('tab', { name: /Inbox/ }).click();
+  await openTab(page, 'Inbox');
   await inboxRow.click();
   await expect.poll(() => getPersistedCache(page, helper)).toContain('"text":"The gate');
 
@@ -49,6 +50,6 @@ test('starts offline with the cached Feed, Inbox and conversation', async ({ ope
   await expect(page.getByLabel(/^Dana L\.: The gate is the green one/)).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(postCard).toBeVisible();
-  await page.getByRole('tab', { name: /Inbox/ }).click();
+  await openTab(page, 'Inbox');
   await expect(inboxRow).toBeVisible();
 });

@@ -1,14 +1,8 @@
-import {
-  createNeighbor,
-  createPhoneNumber,
-  createPost,
-  createUser,
-  getLatestCode,
-} from '../support/api';
+import { createClientAddressOptions, signInWithCode } from '../support/account';
+import { createNearbyUser, createPhoneNumber, createPost, createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/posts';
-
-const HAIFA_POINT = { lat: 32.815, lng: 34.99 };
+import { getButton } from '../support/locators';
+import { HAIFA_POINT } from '../support/webPages';
 
 async function expectPostAboveFeed(page, post) {
   await expect(getButton(page, 'Offer help')).toBeVisible();
@@ -42,21 +36,20 @@ test('a post link opens Post Detail for a signed-in user', async ({ openApp }) =
   const author = await createUser();
   const post = await createPost(author);
 
-  const page = await openApp({ user: await createNeighbor(author), path: `/p/${post.publicSlug}` });
+  const page = await openApp({
+    user: await createNearbyUser(author),
+    path: `/p/${post.publicSlug}`,
+  });
 
   await expectPostAboveFeed(page, post);
 });
 
 test('a post link opened signed out ends on that post after onboarding', async ({ openApp }) => {
   const post = await createPost(await createUser());
-  const phoneNumber = createPhoneNumber();
-  const page = await openApp({ path: `/p/${post.publicSlug}` });
+  const page = await openApp({ path: `/p/${post.publicSlug}`, ...createClientAddressOptions() });
 
   await getButton(page, 'Sign in to help').click();
-  await page.getByRole('textbox', { name: 'Your phone number' }).fill(phoneNumber);
-  await getButton(page, 'Send me a code').click();
-  await page.getByRole('heading', { name: 'Enter your code' }).waitFor();
-  await page.getByRole('textbox', { name: '6-digit code' }).fill(await getLatestCode(phoneNumber));
+  await signInWithCode(page, createPhoneNumber());
   await page.getByRole('textbox', { name: 'Your name' }).fill('Avi M.');
   await getButton(page, 'Continue').click();
   await getButton(page, 'Use my location').click();

@@ -1,5 +1,6 @@
 import { pickPhoto } from '../support/account';
 import { callApi, createOfferScenario } from '../support/api';
+import { getConversationPath } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
 function getAspectRatio(page, photoUrl) {
@@ -26,6 +27,6 @@ test('a rectangular photo is shown square on Profile and in conversations', asyn
 
   const { photoUrl } = await callApi(helper, 'GET', '/me');
   expect(await getAspectRatio(profilePage, photoUrl)).toBe(1);
-  const chatPage = await openApp({ user: requester, path: `/conversations/${conversation.id}` });
+  const chatPage = await openApp({ user: requester, path: getConversationPath(conversation) });
   expect(await getAspectRatio(chatPage, photoUrl)).toBe(1);
 });

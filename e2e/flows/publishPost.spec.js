@@ -1,21 +1,14 @@
 import { API_URL } from '../support/addresses';
-import { callApi, createNeighbor, createUser } from '../support/api';
+import { callApi, createNearbyUser, createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import {
-  fetchPost,
-  fillNewPost,
-  getAtHomeOptions,
-  getButton,
-  getCard,
-  openTab,
-  publishPost,
-} from '../support/posts';
+import { getButton, getCard, openTab } from '../support/locators';
+import { fetchPost, fillNewPost, getLocatedUserOptions, publishPost } from '../support/posts';
 
 const TITLE = 'Two hands to carry a sofa';
 
-test("a published post is listed in My Posts and in a neighbor's Feed", async ({ openApp }) => {
+test("a published post is listed in My Posts and in a nearby user's Feed", async ({ openApp }) => {
   const author = await createUser();
-  const page = await openApp(getAtHomeOptions(author));
+  const page = await openApp(getLocatedUserOptions(author));
 
   await fillNewPost(page, TITLE);
   await publishPost(page);
@@ -24,14 +17,14 @@ test("a published post is listed in My Posts and in a neighbor's Feed", async ({
 
   await expect(page.getByRole('radio', { name: 'Open' })).toBeChecked();
   await expect(getCard(page, TITLE)).toContainText('No offers yet');
-  const neighborPage = await openApp(getAtHomeOptions(await createNeighbor(author)));
-  await expect(getCard(neighborPage, TITLE)).toContainText(/~0\.[12] km/);
+  const nearbyUserPage = await openApp(getLocatedUserOptions(await createNearbyUser(author)));
+  await expect(getCard(nearbyUserPage, TITLE)).toContainText(/~0\.[12] km/);
 });
 
 test('a title of 79 letters and one emoji is stored intact', async ({ openApp }) => {
   const title = `${'a'.repeat(79)}😀`;
   const author = await createUser();
-  const page = await openApp(getAtHomeOptions(author));
+  const page = await openApp(getLocatedUserOptions(author));
 
   await fillNewPost(page, title);
   const postId = await publishPost(page);
@@ -42,7 +35,7 @@ test('a title of 79 letters and one emoji is stored intact', async ({ openApp })
 test('today picked at 00:30 in Jerusalem is the same date in New York', async ({ openApp }) => {
   const nextYear = new Date().getFullYear() + 1;
   const author = await createUser();
-  const page = await openApp(getAtHomeOptions(author));
+  const page = await openApp(getLocatedUserOptions(author));
   await fillNewPost(page, TITLE);
   await page.clock.setSystemTime(`${nextYear}-03-10T00:30+02:00`);
 
@@ -62,7 +55,7 @@ test('today picked at 00:30 in Jerusalem is the same date in New York', async ({
 
 test('a retry with changed text after a lost response yields one post', async ({ openApp }) => {
   const author = await createUser();
-  const page = await openApp(getAtHomeOptions(author));
+  const page = await openApp(getLocatedUserOptions(author));
   await fillNewPost(page, TITLE);
   await page.route(
     `${API_URL}/posts`,

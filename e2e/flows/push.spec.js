@@ -1,6 +1,7 @@
-import { createOfferScenario, listDevRecords } from '../support/api';
-import { getChatPath, sendMessages } from '../support/chat';
+import { createOfferScenario } from '../support/api';
+import { getConversationPath, sendMessages } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { tapPush, waitForPush, waitForTokenUpload } from '../support/push';
 
 test('opens the conversation from the push that an unread message caused', async ({ openApp }) => {
   const { requester, helper, conversation } = await createOfferScenario();
@@ -9,19 +10,13 @@ test('opens the conversation from the push that an unread message caused', async
     user: helper,
     device: { push: { initialStatus: 'granted', token } },
   });
-  const tokenUpload = page.waitForResponse((response) =>
-    response.request().postData()?.includes(token),
-  );
+  const uploadPromise = waitForTokenUpload(page, token);
   await page.reload();
-  await tokenUpload;
+  await uploadPromise;
   await sendMessages(requester, conversation, ['Is five o’clock fine?']);
-  await expect.poll(() => listDevRecords('push', { token })).toHaveLength(1);
-  const [{ data }] = await listDevRecords('push', { token });
+  const push = await waitForPush(token);
 
-  await page.evaluate(
-    (path) => window.fakeDevice.pushService.triggerReceive({ path, wasTapped: true }),
-    data.path,
-  );
+  await tapPush(page, push);
 
   await expect(page.getByLabel(/^Dana L\.: Is five o’clock fine/)).toBeVisible();
 });
@@ -33,7 +28,7 @@ test('opens the conversation of a push that started the app, with the Feed behin
 
   const page = await openApp({
     user: requester,
-    device: { push: { launchPath: getChatPath(conversation) } },
+    device: { push: { launchPath: getConversationPath(conversation) } },
   });
 
   await expect(page.getByRole('button', { name: 'Choose as helper' })).toBeVisible();

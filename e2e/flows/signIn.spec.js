@@ -1,6 +1,7 @@
 import { createClientAddressOptions, signInWithCode } from '../support/account';
 import { callApi, createIsolatedPoint, createPhoneNumber, createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/locators';
 
 test('a new account reaches the empty Feed', async ({ openApp }) => {
   const page = await openApp({
@@ -21,7 +22,7 @@ test('the local form of a number signs in to the same account', async ({ openApp
   const page = await openApp(createClientAddressOptions());
 
   await signInWithCode(page, phoneE164, phoneE164.replace(/^\+972(\d\d)/, '0$1-'));
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
 
   await expect(page.getByText('Miriam K.')).toBeVisible();
 });

@@ -1,9 +1,11 @@
 import { createClientAddressOptions, signInWithCode } from '../support/account';
 import { callApi, createOfferScenario, createUser } from '../support/api';
+import { getConversationPath } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/locators';
 
 async function signOut(page) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('button', { name: 'Sign out everywhere' }).click();
   await expect(page.getByLabel('Your phone number')).toBeVisible();
@@ -22,7 +24,7 @@ test('signing out ends the session on every device', async ({ openApp }) => {
 test('after an offline sign-out, nothing of the user is shown or sent', async ({ openApp }) => {
   const { requester, helper, conversation } = await createOfferScenario();
   const nextUser = await createUser();
-  const path = `/conversations/${conversation.id}`;
+  const path = getConversationPath(conversation);
   const page = await openApp({ user: helper, path, ...createClientAddressOptions() });
   await page.getByRole('textbox', { name: 'Message' }).fill('The gate code is 1234');
   await page.context().setOffline(true);
@@ -32,7 +34,7 @@ test('after an offline sign-out, nothing of the user is shown or sent', async ({
 
   await page.context().setOffline(false);
   await signInWithCode(page, nextUser.phoneE164);
-  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await openTab(page, 'Inbox');
 
   await expect(page.getByText('No conversations yet')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(helper.id);

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { callApi, createNeighbor } from '../support/api';
+import { callApi, createNearbyUser } from '../support/api';
 import {
   createNumberedTexts,
   emitEvents,
-  getChatPath,
+  getConversationPath,
   scrollMessageList,
   sendMessages,
   submitMessage,
 } from '../support/chat';
-import { getButton } from '../support/posts';
+import { getButton } from '../support/locators';
 import { captureQueryStates } from '../support/queryStateScreenshots';
 import { defineScreenshots } from '../support/screenshots';
 import { CHAT_CONTENT, createActiveChat, createFreshOffer } from './chatScenario';
@@ -19,7 +19,7 @@ const TYPING_INTERVAL_MS = 1000;
 defineScreenshots('Chat from offer to rating', async ({ openApp, captureScreen, t, language }) => {
   const content = CHAT_CONTENT[language];
   const { requester, helper, post, conversation } = await createActiveChat(content);
-  const page = await openApp({ user: requester, path: getChatPath(conversation) });
+  const page = await openApp({ user: requester, path: getConversationPath(conversation) });
   await submitMessage(page, content.thanks, t('chat.composer.send'));
   const typingTimer = setInterval(
     () => emitEvents(helper, 'typing', [{ conversationId: conversation.id }]),
@@ -49,7 +49,10 @@ defineScreenshots('Chat from offer to rating', async ({ openApp, captureScreen, 
 
 defineScreenshots('Chat of a helper', async ({ openApp, captureScreen, t, language }) => {
   const { requester, helper: otherHelper, post } = await createFreshOffer(CHAT_CONTENT[language]);
-  const page = await openApp({ user: await createNeighbor(requester), path: `/posts/${post.id}` });
+  const page = await openApp({
+    user: await createNearbyUser(requester),
+    path: `/posts/${post.id}`,
+  });
   await getButton(page, t('postDetail.actions.offer')).click();
   await page.getByText(t('pushSuggestion.title')).waitFor();
   await captureScreen(page, 'push-permission');
@@ -71,7 +74,7 @@ defineScreenshots('Chat of a helper', async ({ openApp, captureScreen, t, langua
 defineScreenshots('Read-only chats', async ({ openApp, captureScreen, t, language }) => {
   const content = CHAT_CONTENT[language];
   const { requester, helper, conversation } = await createActiveChat(content);
-  const page = await openApp({ user: requester, path: getChatPath(conversation) });
+  const page = await openApp({ user: requester, path: getConversationPath(conversation) });
   await page.getByText(content.greeting).waitFor();
   await page.context().setOffline(true);
   await submitMessage(page, content.unsentText, t('chat.composer.send'));
@@ -84,12 +87,12 @@ defineScreenshots('Read-only chats', async ({ openApp, captureScreen, t, languag
   await getButton(page, t('chat.actions.confirmDiscard')).click();
 
   await callApi(requester, 'PUT', `/me/blocks/${helper.id}`);
-  await page.goto(getChatPath(conversation));
+  await page.goto(getConversationPath(conversation));
   await page.getByText(t('chat.readOnly.blocked')).waitFor();
   await captureScreen(page, 'chat-blocked');
 
   await callApi(helper, 'DELETE', '/me');
-  await page.goto(getChatPath(conversation));
+  await page.goto(getConversationPath(conversation));
   await page.getByText(t('chat.readOnly.deleted')).waitFor();
   await captureScreen(page, 'chat-former-neighbor');
 });
@@ -126,8 +129,8 @@ defineScreenshots(
 
 defineScreenshots('Chat that cannot load', async ({ openApp, captureScreen, t, language }) => {
   const { requester, conversation } = await createFreshOffer(CHAT_CONTENT[language]);
-  const path = getChatPath(conversation);
-  const page = await openApp({ user: requester, path: getChatPath({ id: randomUUID() }) });
+  const path = getConversationPath(conversation);
+  const page = await openApp({ user: requester, path: getConversationPath({ id: randomUUID() }) });
   await page.getByText(t('chat.notFoundTitle')).waitFor();
   await captureScreen(page, 'chat-not-found');
 

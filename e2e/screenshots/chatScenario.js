@@ -1,4 +1,4 @@
-import { callApi, createNeighbor, createPost, createUser } from '../support/api';
+import { callApi, createNearbyUser, createPost, createUser } from '../support/api';
 import { emitEvents, sendMessages } from '../support/chat';
 
 export const CHAT_CONTENT = {
@@ -60,7 +60,7 @@ export const CHAT_CONTENT = {
 
 /** Creates a post of `requester` and a new neighbor's offer on it. */
 export async function createOffer(requester, { name, ...postFields }) {
-  const helper = await createNeighbor(requester, name);
+  const helper = await createNearbyUser(requester, name);
   const post = await createPost(requester, postFields);
   const conversation = await callApi(helper, 'POST', `/posts/${post.id}/offers`);
   return { requester, helper, post, conversation };

@@ -1,8 +1,8 @@
-import { callApi, createUser } from '../support/api';
+import { callApi, createOffer, createUser } from '../support/api';
 import { sendMessages } from '../support/chat';
 import { captureQueryStates } from '../support/queryStateScreenshots';
 import { defineScreenshots } from '../support/screenshots';
-import { CHAT_CONTENT, createActiveChat, createOffer } from './chatScenario';
+import { CHAT_CONTENT, createActiveChat } from './chatScenario';
 
 defineScreenshots('Inbox', async ({ openApp, captureScreen, t, language }) => {
   const content = CHAT_CONTENT[language];

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { getServerOptions } from '../../scripts/server';
-import { callApi, createNeighbor, createPost, createUser } from '../support/api';
+import { callApi, createNearbyUser, createPost, createUser } from '../support/api';
 import {
   addEmailAddress,
   confirmEmailAddress,
@@ -40,7 +40,7 @@ defineScreenshots('mails', async ({ openApp, captureScreen, language }) => {
   const { homePoint, name, title } = CONTENT[language];
   const page = await openApp({ path: 'about:blank' });
   const user = await createUser({ homePoint });
-  const neighbor = await createNeighbor(user, name);
+  const neighbor = await createNearbyUser(user, name);
   await callApi(user, 'PATCH', '/me', { language, timeZone: getNoonTimeZone() });
 
   const { email, confirmationMail } = await addEmailAddress(user);

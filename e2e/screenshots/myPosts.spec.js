@@ -1,6 +1,7 @@
 import { callApi, createPost } from '../support/api';
+import { getButton, getCard } from '../support/locators';
 import { assignScenarioHelper, createPostScenario, POST_CONTENT } from '../support/postContent';
-import { getButton, getCard, swipeCard } from '../support/posts';
+import { swipeCard } from '../support/posts';
 import { captureQueryStates } from '../support/queryStateScreenshots';
 import { defineScreenshots } from '../support/screenshots';
 

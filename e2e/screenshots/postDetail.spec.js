@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '../../src/constants/limits';
 import { callApi } from '../support/api';
+import { getButton, getCard } from '../support/locators';
 import { assignScenarioHelper, createPostScenario, POST_CONTENT } from '../support/postContent';
-import { getButton, getCard } from '../support/posts';
 import { captureQueryStates } from '../support/queryStateScreenshots';
 import { defineScreenshots, failRequests } from '../support/screenshots';
 

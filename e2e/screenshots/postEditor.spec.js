@@ -1,11 +1,12 @@
+import { getButton } from '../support/locators';
 import { createPostScenario, POST_CONTENT } from '../support/postContent';
-import { getAtHomeOptions, getButton } from '../support/posts';
+import { getLocatedUserOptions } from '../support/posts';
 import { defineScreenshots, failRequests } from '../support/screenshots';
 
 defineScreenshots('new post', async ({ openApp, captureScreen, t, language }) => {
   const { author } = await createPostScenario(language);
   const { title, body } = POST_CONTENT[language];
-  const page = await openApp({ ...getAtHomeOptions(author), path: '/posts/new' });
+  const page = await openApp({ ...getLocatedUserOptions(author), path: '/posts/new' });
   const publishButton = getButton(page, t('postEditor.publish'));
   await publishButton.waitFor();
   await captureScreen(page, 'post-editor-empty');

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { callApi, createPost, getLatestCode } from './api';
+import { callApi, createOffer, createPost, getLatestCode } from './api';
 
 /** Context options that give a browser its own client address, and so its own code limits. */
 export function createClientAddressOptions() {
@@ -28,7 +28,7 @@ export async function pickPhoto(button, file) {
 /** Completes a post of `requester` with `helper`, and gives the helper `rating`. */
 export async function rateHelper({ requester, helper, rating }) {
   const post = await createPost(requester);
-  await callApi(helper, 'POST', `/posts/${post.id}/offers`);
+  await createOffer(helper, post);
   await callApi(requester, 'PUT', `/posts/${post.id}/helper`, { helperId: helper.id });
   await callApi(requester, 'POST', `/posts/${post.id}/complete`);
   await callApi(requester, 'POST', `/posts/${post.id}/ratings`, rating);

@@ -2,6 +2,9 @@ import { randomInt } from 'node:crypto';
 
 import { API_URL } from './addresses';
 
+// Sequential from a random start, because two independent random numbers can be equal.
+let subscriberNumber = randomInt(2_000_000, 9_000_000);
+
 /** Calls the real server as `user` (null for a visitor). Throws on an error status. */
 export async function callApi(user, method, path, body) {
   const response = await fetch(API_URL + path, {
@@ -20,12 +23,13 @@ export async function callApi(user, method, path, body) {
 }
 
 export function createPhoneNumber() {
-  return `+97252${randomInt(2_000_000, 9_000_000)}`;
+  subscriberNumber += 1;
+  return `+97252${subscriberNumber}`;
 }
 
-/** Returns a point in the Sahara, far from the demo data and from other tests' posts. */
+/** Returns a point in the Pacific, far from the demo data and from other tests' posts. */
 export function createIsolatedPoint() {
-  return { lat: randomInt(16_000, 28_000) / 1000, lng: randomInt(-10_000, 30_000) / 1000 };
+  return { lat: randomInt(-50_000, 18_000) / 1000, lng: randomInt(-175_000, -105_000) / 1000 };
 }
 
 /** Lists what a dev sender ('sms', 'push' or 'mail') has recorded, newest first. */
@@ -55,7 +59,7 @@ export async function createUser({
   return { ...user, token };
 }
 
-export function createNeighbor(user, displayName = 'Avi M.') {
+export function createNearbyUser(user, displayName = 'Avi M.') {
   return createUser({ displayName, homePoint: user.homePoint });
 }
 
@@ -69,11 +73,15 @@ export function createPost(author, overrides) {
   });
 }
 
+export function createOffer(helper, post) {
+  return callApi(helper, 'POST', `/posts/${post.id}/offers`);
+}
+
 /** Creates two users, a post and an offer on it. */
 export async function createOfferScenario() {
   const requester = await createUser();
-  const helper = await createNeighbor(requester);
+  const helper = await createNearbyUser(requester);
   const post = await createPost(requester);
-  const conversation = await callApi(helper, 'POST', `/posts/${post.id}/offers`);
+  const conversation = await createOffer(helper, post);
   return { requester, helper, post, conversation };
 }

@@ -34,7 +34,7 @@ export function sendMessages(user, conversation, texts) {
   return emitEvents(user, 'message:send', payloads);
 }
 
-export function getChatPath(conversation) {
+export function getConversationPath(conversation) {
   return `/conversations/${conversation.id}`;
 }
 

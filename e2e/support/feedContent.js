@@ -5,7 +5,7 @@ import { buildPage, buildPost, buildUser } from '../../test/support/factories';
 import { API_URL } from './addresses';
 import { createUser } from './api';
 
-export const VIEWER_POINT = { lat: 32.072, lng: 34.78 };
+const VIEWER_POINT = { lat: 32.072, lng: 34.78 };
 
 const POSTS = [
   {
@@ -13,7 +13,11 @@ const POSTS = [
     ageMinutes: 12,
     ratingAverage: 4.9,
     offset: { northKm: 0.6, eastKm: 0.6 },
-    en: ['Noa B.', 'Two hands to carry a sofa upstairs', 'Second floor, no elevator. It should take twenty minutes, and there is cake.'],
+    en: [
+      'Noa B.',
+      'Two hands to carry a sofa upstairs',
+      'Second floor, no elevator. It should take twenty minutes, and there is cake.',
+    ],
     he: ['נועה ב.', 'עזרה בהעלאת ספה לקומה שנייה', 'אין מעלית. עניין של עשרים דקות, ויש עוגה.'],
   },
   {
@@ -21,7 +25,11 @@ const POSTS = [
     ageMinutes: 70,
     ratingAverage: null,
     offset: { northKm: 1.4, eastKm: -0.7 },
-    en: ['Miriam K.', 'Setting up video calls on my tablet', 'I would like to see my grandchildren on Friday.'],
+    en: [
+      'Miriam K.',
+      'Setting up video calls on my tablet',
+      'I would like to see my grandchildren on Friday.',
+    ],
     he: ['מרים כ.', 'ה־WiFi בסלון מתנתק כל ערב', 'הנתב הוא TP-Link Archer C6 (בן שנתיים).'],
   },
   {
@@ -37,7 +45,11 @@ const POSTS = [
     ageMinutes: 400,
     ratingAverage: 5,
     offset: { northKm: -1.4, eastKm: -1.1 },
-    en: ['Ruth A.', 'Milk and bread from the corner shop', 'I sprained my ankle and cannot manage the stairs.'],
+    en: [
+      'Ruth A.',
+      'Milk and bread from the corner shop',
+      'I sprained my ankle and cannot manage the stairs.',
+    ],
     he: ['רות א.', 'חלב ולחם מהמכולת', 'נקעתי את הקרסול וקשה לי לרדת במדרגות.'],
   },
   {

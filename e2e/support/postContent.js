@@ -1,7 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 
-import { callApi, createNeighbor, createPost, createUser } from './api';
+import { callApi, createNearbyUser, createPost, createUser } from './api';
 
 // Outside the widest radius around the demo data, so that these posts stay out of Feed screenshots.
 const KFAR_SABA_POINT = { lat: 32.175, lng: 34.907 };
@@ -35,8 +35,8 @@ export const POST_CONTENT = {
 export async function createPostScenario(language) {
   const { names, title, body } = POST_CONTENT[language];
   const author = await createUser({ displayName: names[0], homePoint: KFAR_SABA_POINT });
-  const helper = await createNeighbor(author, names[1]);
-  const neighbor = await createNeighbor(author, names[2]);
+  const helper = await createNearbyUser(author, names[1]);
+  const neighbor = await createNearbyUser(author, names[2]);
   const neededBy = formatISO(startOfTomorrow(), { representation: 'date' });
   const post = await createPost(author, { title, body, neededBy });
   return { author, helper, neighbor, post, postPath: `/posts/${post.id}` };

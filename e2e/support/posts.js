@@ -1,8 +1,9 @@
 import { callApi } from './api';
 import { expect } from './fixtures';
+import { getButton } from './locators';
 
 /** `openApp` options for a user at home, with location allowed and no push prompt. */
-export function getAtHomeOptions(user) {
+export function getLocatedUserOptions(user) {
   return {
     user,
     device: {
@@ -10,19 +11,6 @@ export function getAtHomeOptions(user) {
       push: { initialStatus: 'denied' },
     },
   };
-}
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Locates the card of a post or conversation by text that it contains. */
-export function getCard(page, text) {
-  return page.getByRole('button').filter({ hasText: text });
-}
-
-export function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
 }
 
 export function fetchPost(user, postId) {

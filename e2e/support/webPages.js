@@ -5,7 +5,7 @@ import { callApi, createPost, createUser } from './api';
 import { addEmailAddress, findMailLink } from './mail';
 
 // A named town, outside the feeds that other scenarios show around Tel Aviv.
-const HAIFA_POINT = { lat: 32.815, lng: 34.989 };
+export const HAIFA_POINT = { lat: 32.815, lng: 34.989 };
 const POST_TITLES = { en: 'Two hands to carry a sofa upstairs', he: 'עזרה בהעלאת ספה לקומה שנייה' };
 
 function openUrl(page, language, pathOrUrl) {
