@@ -12,6 +12,7 @@ const VIEWPORTS = [
 ];
 const COLOR_SCHEMES = ['dark', 'light'];
 const SETTLE_DURATION_MS = 300;
+const IDLE_TIMEOUT_MS = 2000;
 
 function createTranslator(language, translation) {
   const i18n = createInstance();
@@ -24,12 +25,22 @@ function createTranslator(language, translation) {
   return i18n.t;
 }
 
+function waitForIdle(page) {
+  return page.evaluate(async (timeout) => {
+    await new Promise((resolve) => window.requestAnimationFrame(resolve));
+    await new Promise((resolve) => window.requestIdleCallback(resolve, { timeout }));
+  }, IDLE_TIMEOUT_MS);
+}
+
 async function captureVariants(page, name, language) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    // A color scheme change that arrives during a render can be missed by mounted components.
+    await waitForIdle(page);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_DURATION_MS);
+      await waitForIdle(page);
       await page.screenshot({
         path: `screenshots/${name}/${language}-${colorScheme}-${viewport.width}.png`,
       });
