@@ -34,3 +34,11 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: var(--color-white) !important;
 }
+
+/* A phone draws the track of a Switch around its thumb. */
+div:has(+ div + input[role='switch']) {
+  inset: -3px;
+  width: auto;
+  height: auto;
+  border-radius: 13px !important;
+}

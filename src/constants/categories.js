@@ -1,6 +1,6 @@
 export const CATEGORY_STYLES = {
   handyman: { icon: 'hammer', tone: 'orange' },
-  tech: { icon: 'laptop', tone: 'violet' },
+  tech: { icon: 'desktop', tone: 'violet' },
   shopping: { icon: 'basket', tone: 'success' },
   moving: { icon: 'cube', tone: 'teal' },
   advice: { icon: 'bulb', tone: 'pink' },

@@ -12,13 +12,15 @@ import { Screen } from '../../components/ui/Screen';
 import { Wordmark } from '../../components/ui/Wordmark';
 import { usePhoneForm } from '../../hooks/auth/usePhoneForm';
 
-// On a shorter window, the illustration would push the phone field out of view.
-const MIN_ILLUSTRATED_HEIGHT = 660;
+// The illustration takes the height that the form leaves, and is hidden when too little is left.
+const FORM_HEIGHT = 472;
+const MIN_ILLUSTRATION_SIZE = 96;
 
 export default function SignInScreen() {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const form = usePhoneForm();
+  const illustrationSize = Math.min(height * 0.3, height - FORM_HEIGHT * fontScale);
 
   return (
     <Screen isSurface>
@@ -37,8 +39,8 @@ export default function SignInScreen() {
           <LanguageSwitch />
         </View>
         <View className="grow justify-center gap-5">
-          {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
-            <OrbitIllustration size={height * 0.3} />
+          {illustrationSize >= MIN_ILLUSTRATION_SIZE && (
+            <OrbitIllustration size={illustrationSize} />
           )}
           <Headline variant="display" title={t('signIn.title')} message={t('signIn.message')} />
           <PhoneField form={form} />

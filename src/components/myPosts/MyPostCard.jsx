@@ -33,12 +33,12 @@ export function MyPostCard({ post, isDisabled, onOpenMenu }) {
               tone={post.offerCount > 0 ? 'accent' : 'neutral'}
               label={getOfferCountLabel(post, t)}
             />
-            {post.status === 'done' && !post.hasRated && (
-              <Tag icon="star" tone="warning" label={t('myPosts.notRated')} />
-            )}
             <AppText variant="caption" color="muted">
               {formatRelativeTime(post.createdAt)}
             </AppText>
+            {post.status === 'done' && !post.hasRated && (
+              <Tag icon="star" tone="warning" label={t('myPosts.notRated')} />
+            )}
           </View>
         </View>
       </Pressable>

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { View } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/feed/useIsCompactLayout';
 import { useOwnerActions } from '../../hooks/posts/useOwnerActions';
 import { navigateBack } from '../../utils/navigation';
 import { OwnerActionConfirmation } from '../posts/OwnerActionConfirmation';
@@ -45,12 +46,16 @@ export function OwnerPostView({ post }) {
 }
 
 function ActionButtons({ actions }) {
+  // Without their icons, the three buttons fit in one row on a small screen.
+  const areIconsShown = !useIsCompactLayout();
+
   return (
     <View className="flex-row flex-wrap gap-2">
-      {actions.map(({ name, tone, ...buttonProps }) => (
+      {actions.map(({ name, icon, tone, ...buttonProps }) => (
         <Button
           key={name}
           isCompact
+          icon={areIconsShown ? icon : null}
           variant={tone === 'danger' ? 'dangerSecondary' : 'secondary'}
           className="grow"
           {...buttonProps}

@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { CATEGORIES, CATEGORY_STYLES } from '../../constants/categories';
-import { useThemeColors } from '../../hooks/useThemeColors';
+import { CATEGORIES } from '../../constants/categories';
+import { CategoryTile } from '../posts/CategoryTile';
 import { AppText } from '../ui/AppText';
 import { ErrorText } from '../ui/ErrorText';
-import { Icon } from '../ui/Icon';
-
-// Fits the longest label. With a larger font, the tiles wrap into fewer columns.
-const MIN_TILE_WIDTH = 82;
 
 export function CategoryPicker({ value, error, onChange }) {
   const { t } = useTranslation();
@@ -21,6 +17,7 @@ export function CategoryPicker({ value, error, onChange }) {
         {CATEGORIES.map((category) => (
           <CategoryTile
             key={category}
+            role="radio"
             category={category}
             isSelected={category === value}
             onPress={() => onChange(category)}
@@ -29,33 +26,5 @@ export function CategoryPicker({ value, error, onChange }) {
       </View>
       <ErrorText message={error} />
     </View>
-  );
-}
-
-function CategoryTile({ category, isSelected, onPress }) {
-  const { t } = useTranslation();
-  const colors = useThemeColors();
-  const { fontScale } = useWindowDimensions();
-  const { icon, tone } = CATEGORY_STYLES[category];
-  const label = t(`categories.${category}`);
-
-  return (
-    <Pressable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={onPress}
-      className="min-h-[70px] grow basis-[30%] items-center justify-center gap-0.5 rounded-field border-[1.5px] px-1 py-2 active:opacity-70"
-      style={{
-        minWidth: MIN_TILE_WIDTH * fontScale,
-        backgroundColor: isSelected ? colors[`${tone}-soft`] : colors.surface,
-        borderColor: isSelected ? colors[tone] : colors.border,
-      }}
-    >
-      <Icon name={icon} size={24} color={tone} />
-      <AppText variant="label" color={isSelected ? tone : 'foreground'} align="center">
-        {label}
-      </AppText>
-    </Pressable>
   );
 }

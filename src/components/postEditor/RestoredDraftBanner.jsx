@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '../ui/Button';
-import { IconLabel } from '../ui/IconLabel';
+import { Banner } from '../ui/Banner';
 import { DiscardSheet } from './DiscardSheet';
 
 export function RestoredDraftBanner({ onDiscard }) {
@@ -12,17 +10,12 @@ export function RestoredDraftBanner({ onDiscard }) {
 
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-between rounded-field bg-accent-soft ps-4">
-        <IconLabel icon="document-text" color="accent">
-          {t('postEditor.draftRestored')}
-        </IconLabel>
-        <Button
-          isCompact
-          variant="text"
-          label={t('postEditor.startOver')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </View>
+      <Banner
+        icon="document-text"
+        tone="accent"
+        message={t('postEditor.draftRestored')}
+        action={{ label: t('postEditor.startOver'), onPress: () => setIsSheetOpen(true) }}
+      />
       {isSheetOpen && (
         <DiscardSheet
           title={t('postEditor.discard.draftTitle')}

@@ -13,7 +13,7 @@ export function EditNameButton() {
   return (
     <>
       <IconButton
-        icon="pencil"
+        icon="create"
         label={t('displayName.edit')}
         onPress={() => setIsSheetOpen(true)}
       />

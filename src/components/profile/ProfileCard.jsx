@@ -9,17 +9,21 @@ import { UserText } from '../ui/UserText';
 import { PhotoButton } from './PhotoButton';
 import { PhotoStatus } from './PhotoStatus';
 
+// At title size, a longer name takes four lines beside the photo on a small screen.
+const MAX_TITLE_NAME_LENGTH = 24;
+
 export function ProfileCard() {
   const { t } = useTranslation();
   const { user } = useSession();
   const photo = useProfilePhoto();
+  const nameVariant = user.displayName.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title';
 
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-4">
         <PhotoButton user={user} photo={photo} />
         <View className="flex-1 gap-0.5">
-          <UserText variant="title" align="start">
+          <UserText variant={nameVariant} weight="bold" align="start">
             {user.displayName}
           </UserText>
           <IconLabel icon="location">{user.neighborhoodLabel || t('distance.nearby')}</IconLabel>

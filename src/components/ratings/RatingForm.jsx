@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TEXT_LIMITS } from '../../constants/limits';
+import { useIsCompactLayout } from '../../hooks/feed/useIsCompactLayout';
 import { useRatingForm } from '../../hooks/ratings/useRatingForm';
 import { getPostAppearance } from '../../utils/conversationLabels';
 import { getErrorMessage } from '../../utils/errorMessages';
@@ -22,6 +23,7 @@ export function RatingForm({ conversation }) {
   const { t } = useTranslation();
   const { post, otherUser } = conversation;
   const form = useRatingForm(post.id);
+  const avatarSize = useIsCompactLayout() ? 72 : 96;
 
   if (conversation.hasRated || form.mutation.isSuccess) {
     return <RatingNotice reason="alreadyRated" icon="checkmark-circle" tone="success" />;
@@ -32,7 +34,7 @@ export function RatingForm({ conversation }) {
   return (
     <FormContent hasFooterBorder={false} footer={<RatingActions form={form} />}>
       <View className="items-center gap-2">
-        <Avatar user={otherUser} size={96} />
+        <Avatar user={otherUser} size={avatarSize} />
         <Headline title={t('rate.title', { name: getDisplayName(otherUser) })} />
         <UserText color="muted" align="center">
           {getPostAppearance(post).title}
@@ -55,14 +57,15 @@ export function RatingForm({ conversation }) {
 function RatingActions({ form }) {
   const { t } = useTranslation();
   const { error, isPending } = form.mutation;
-  // Above the keyboard of a small phone, a second button would leave no room for the comment.
+  // Above the keyboard or on a small screen, a second button would leave no room for the comment.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isCompactLayout = useIsCompactLayout();
 
   return (
     <>
       <ErrorText message={error && getErrorMessage(error)} />
       <Button label={t('rate.send')} isLoading={isPending} onPress={form.submitRating} />
-      {!isKeyboardVisible && (
+      {!isKeyboardVisible && !isCompactLayout && (
         <Button isCompact variant="text" label={t('rate.later')} onPress={navigateBack} />
       )}
     </>

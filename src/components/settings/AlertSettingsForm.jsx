@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CATEGORIES, CATEGORY_STYLES } from '../../constants/categories';
+import { CATEGORIES } from '../../constants/categories';
 import { toggleAlertCategory, toggleAlerts } from '../../utils/alertSettings';
 import { RadiusSelector } from '../feed/RadiusSelector';
-import { Chip } from '../ui/Chip';
+import { CategoryTile } from '../posts/CategoryTile';
 import { ListCard } from '../ui/ListCard';
 import { SwitchRow } from '../ui/SwitchRow';
 import { SectionTitle } from './SectionTitle';
@@ -25,13 +25,13 @@ export function AlertSettingsForm({ settings, onChange }) {
         />
       </ListCard>
       <SectionTitle>{t('alertSettings.categoriesTitle')}</SectionTitle>
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-2">
         {CATEGORIES.map((category) => (
-          <Chip
+          <CategoryTile
             key={category}
             role="checkbox"
-            label={t(`categories.${category}`)}
-            {...CATEGORY_STYLES[category]}
+
+            category={category}
             isSelected={settings.categories.includes(category)}
             onPress={() => onChange(toggleAlertCategory(settings, category))}
           />

@@ -28,6 +28,7 @@ export function EmailForm({ initialEmail, onSaved }) {
       />
       <TextField
         label={t('emailSettings.fieldLabel')}
+        placeholder={t('emailSettings.placeholder')}
         value={form.email}
         error={form.errorMessage}
         direction="ltr"

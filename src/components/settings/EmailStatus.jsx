@@ -27,7 +27,7 @@ export function EmailStatus({ address: { email, isConfirmed }, onEdit }) {
       />
       {!isConfirmed && <ResendButton email={email} />}
       <ListCard>
-        <ListRow icon="pencil" label={t('emailSettings.change')} onPress={onEdit} />
+        <ListRow icon="create" label={t('emailSettings.change')} onPress={onEdit} />
         <ListRow
           icon="trash"
           tone="danger"

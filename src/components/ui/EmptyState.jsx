@@ -1,5 +1,6 @@
 import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/feed/useIsCompactLayout';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { Headline } from './Headline';
 import { IconBadge } from './IconBadge';
@@ -8,6 +9,7 @@ import { OrbitIllustration } from './OrbitIllustration';
 /** With a `tone`, a plain badge replaces the illustration. `children` are the actions. */
 export function EmptyState({ icon, tone, title, message, refreshProps, children }) {
   const { height } = useWindowDimensions();
+  const illustrationSize = height * (useIsCompactLayout() ? 0.22 : 0.27);
   const bottomInset = useBottomInset();
 
   return (
@@ -23,10 +25,10 @@ export function EmptyState({ icon, tone, title, message, refreshProps, children 
         {tone ? (
           <IconBadge icon={icon} tone={tone} size={88} />
         ) : (
-          <OrbitIllustration icon={icon} size={height * 0.27} />
+          <OrbitIllustration icon={icon} size={illustrationSize} />
         )}
         <Headline title={title} message={message} />
-        <View className="items-center gap-1">{children}</View>
+        <View className="min-w-[168px] gap-1">{children}</View>
       </View>
     </ScrollView>
   );

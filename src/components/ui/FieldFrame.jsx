@@ -5,7 +5,7 @@ function getBorderClassName({ hasError, isFocused }) {
   if (hasError) {
     return 'border-danger';
   }
-  return isFocused ? 'border-accent-solid' : 'border-border';
+  return isFocused ? 'border-accent' : 'border-border-strong';
 }
 
 export function FieldFrame({ hasError, isFocused, className, ...props }) {

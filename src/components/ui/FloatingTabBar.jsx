@@ -1,10 +1,12 @@
 import { clsx } from 'clsx';
+import { LinearGradient } from 'expo-linear-gradient';
 import { BottomTabBarHeightCallbackContext } from 'expo-router/js-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { SHADOWS } from '../../constants/theme';
+import { useThemeColors } from '../../hooks/useThemeColors';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
@@ -28,6 +30,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }) {
       className="absolute inset-x-0 bottom-0 px-3.5"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
     >
+      <BackgroundFade />
       <View
         {...ROLE_PROPS}
         className="min-h-[68px] flex-row rounded-full border border-border bg-surface p-1.5"
@@ -46,6 +49,19 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }) {
   );
 }
 
+/** Hides the strip of scrolled content that would otherwise show below the bar. */
+function BackgroundFade() {
+  const { background } = useThemeColors();
+  const transparentBackground = `${background}00`;
+
+  return (
+    <LinearGradient
+      colors={[transparentBackground, background, background]}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 function TabButton({ options, isSelected, onPress }) {
   const { t } = useTranslation();
   const { title: label, iconName, tabBarBadge: unreadCount } = options;
@@ -61,7 +77,7 @@ function TabButton({ options, isSelected, onPress }) {
       accessibilityLargeContentTitle={label}
       onPress={onPress}
       className={clsx(
-        'min-h-11 flex-1 items-center justify-center rounded-full active:opacity-70',
+        'min-h-11 min-w-11 flex-auto items-center justify-center rounded-full active:opacity-70',
         isSelected ? 'bg-accent-soft' : 'bg-surface',
       )}
     >
@@ -77,7 +93,7 @@ function TabButton({ options, isSelected, onPress }) {
       >
         {label}
       </AppText>
-      <CountBadge count={unreadCount} className="absolute end-2 top-0 bg-danger-solid" />
+      <CountBadge count={unreadCount} className="absolute start-1/2 top-0 ms-1 bg-danger-solid" />
     </Pressable>
   );
 }

@@ -10,7 +10,7 @@ export function Headline({ title, message, variant = 'title' }) {
         {title}
       </AppText>
       {message && (
-        <AppText color="muted" align="center">
+        <AppText color="muted" align="center" className="w-full max-w-[310px] self-center">
           {message}
         </AppText>
       )}

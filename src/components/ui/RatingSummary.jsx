@@ -1,17 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from './AppText';
 import { IconLabel } from './IconLabel';
 
 export function RatingSummary({ user, isCountShown = false }) {
   const { t } = useTranslation();
 
   if (user.ratingCount === 0) {
-    return (
-      <AppText variant="small" color="muted">
-        {t('user.unrated')}
-      </AppText>
-    );
+    return <IconLabel icon="star-outline">{t('user.unrated')}</IconLabel>;
   }
 
   const average = user.ratingAverage.toFixed(1);

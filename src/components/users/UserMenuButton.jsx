@@ -12,7 +12,12 @@ export function UserMenuButton({ user }) {
   const closeSheet = () => setOpenSheetName(null);
 
   const actions = [
-    { icon: 'flag', label: t('userProfile.report'), onPress: () => setOpenSheetName('report') },
+    {
+      icon: 'flag',
+      tone: 'warning',
+      label: t('userProfile.report'),
+      onPress: () => setOpenSheetName('report'),
+    },
     {
       icon: 'ban',
       tone: user.isBlockedByMe ? 'accent' : 'danger',

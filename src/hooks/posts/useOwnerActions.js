@@ -15,7 +15,7 @@ export function useOwnerActions() {
   function getActions(post) {
     const editAction = {
       name: 'edit',
-      icon: 'pencil',
+      icon: 'create',
       tone: 'accent',
       onPress: () => router.navigate(`/posts/${post.id}/edit`),
     };

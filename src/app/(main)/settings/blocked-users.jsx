@@ -22,6 +22,7 @@ export default function BlockedUsersScreen() {
         skeleton={<RowsSkeleton count={3} />}
         emptyState={{
           icon: 'people',
+          tone: 'success',
           title: t('blocking.emptyTitle'),
           message: t('blocking.emptyMessage'),
         }}

@@ -24,7 +24,7 @@ export default function DeleteAccountScreen() {
 
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader title={t('deleteAccount.action')} />
       <ScrollContent>
         <IconHeadline
           icon="trash"
