@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { View } from 'react-native';
 
-import { useIsCompactLayout } from '../../hooks/feed/useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useOwnerActions } from '../../hooks/posts/useOwnerActions';
 import { navigateBack } from '../../utils/navigation';
 import { OwnerActionConfirmation } from '../posts/OwnerActionConfirmation';

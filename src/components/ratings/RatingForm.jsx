@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TEXT_LIMITS } from '../../constants/limits';
-import { useIsCompactLayout } from '../../hooks/feed/useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useRatingForm } from '../../hooks/ratings/useRatingForm';
 import { getPostAppearance } from '../../utils/conversationLabels';
 import { getErrorMessage } from '../../utils/errorMessages';

@@ -1,6 +1,6 @@
 import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { useIsCompactLayout } from '../../hooks/feed/useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { Headline } from './Headline';
 import { IconBadge } from './IconBadge';
