@@ -1,13 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 
 /** Restarts navigation without the cached responses, which may have caused the render error. */
-export function useCrashRecovery(retryRender) {
+export function useCrashRecovery() {
   const queryClient = useQueryClient();
+  const navigationRef = useNavigationContainerRef();
 
-  return async function recoverFromCrash() {
+  return function recoverFromCrash() {
     queryClient.removeQueries();
-    await retryRender();
-    router.dismissTo('/');
+    // The boundary's `retry` can render the failed screen again. A new root route has no history.
+    const [{ name }] = navigationRef.getRootState().routes;
+    navigationRef.resetRoot({ routes: [{ name }] });
   };
 }

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildPost } from '../support/factories';
-import { renderWithPosts } from '../support/feed';
+import { renderWithPosts, restartWithPosts } from '../support/feed';
 import { pressButton } from '../support/interactions';
 import { flushQueries } from '../support/timers';
 
@@ -74,4 +74,14 @@ test('navigates after the recovery', async () => {
   await pressButton(new RegExp(post.title));
 
   expect(app.getPathname()).toBe(`/posts/${post.id}`);
+});
+
+test('leads to the Feed when the first render after a start throws', async () => {
+  const options = { posts: [post], url: POST_PATH, mockResponses };
+  const app = await restartWithPosts(await renderWithPosts(options), options);
+
+  await recoverFromCrash();
+
+  expect(app.getPathname()).toBe('/');
+  expect(screen.getByText(post.title)).toBeOnTheScreen();
 });

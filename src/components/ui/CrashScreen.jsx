@@ -6,9 +6,9 @@ import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
 /** The router's error boundary. */
-export function CrashScreen({ retry }) {
+export function CrashScreen() {
   const { t } = useTranslation();
-  const recoverFromCrash = useCrashRecovery(retry);
+  const recoverFromCrash = useCrashRecovery();
 
   return (
     <Screen>
