@@ -136,4 +136,9 @@ defineScreenshots('Chat that cannot load', async ({ openApp, captureScreen, t, l
 
   await page.goto(path);
   await captureQueryStates({ captureScreen, t }, page, 'chat', `${path}/messages`);
+
+  await page.context().setOffline(true);
+  await submitMessage(page, CHAT_CONTENT[language].unsentText, t('chat.composer.send'));
+  await page.getByText(t('chat.deliveryStatus.sending')).waitFor();
+  await captureScreen(page, 'chat-unsent-without-history');
 });

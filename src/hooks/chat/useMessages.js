@@ -10,12 +10,10 @@ const EMPTY_HISTORY = [];
 export function useMessages(conversation) {
   const { messageCache } = useRealtime();
   const outboxEntries = useOutboxEntries(conversation.id);
-  const historyQuery = useQuery({
-    ...messageCache.getQueryOptions(conversation.id),
-    // Unsent messages are shown even when the history was never loaded.
-    placeholderData: outboxEntries.length > 0 ? EMPTY_HISTORY : undefined,
-  });
-  const { data: history = EMPTY_HISTORY, refetch } = historyQuery;
+  const query = useQuery(messageCache.getQueryOptions(conversation.id));
+  const { data: history = EMPTY_HISTORY, refetch } = query;
+  // Unsent messages are shown even while the history is loading, or after it failed to load.
+  const historyQuery = outboxEntries.length > 0 ? { ...query, data: history } : query;
 
   const { lastSequenceNumber } = conversation;
   const isOutdated = history.length > 0 && history.at(-1).sequenceNumber < lastSequenceNumber;

@@ -42,6 +42,19 @@ test('shows a queued message in a conversation whose history was never loaded', 
   expect(screen.getByLabelText(/^You: On my way/)).toHaveAccessibleName(/, sending$/);
 });
 
+test('shows a queued message after the history failed to load', async () => {
+  const chat = createChatFixture();
+  const app = await chat.openApp({ url: '/inbox' });
+  app.api.onGet(`${chat.path}/messages`).reply(500, buildError('internal_error'));
+  await pressAndFlush(/Avi M\./);
+  await screen.findByText('That didn’t load');
+  await app.setOnline(false);
+
+  await submitMessage('On my way');
+
+  expect(screen.getByLabelText(/^You: On my way/)).toHaveAccessibleName(/, sending$/);
+});
+
 test('sends queued messages in order after a restart on the Feed', async () => {
   const chat = createChatFixture();
   const app = await chat.openApp();
