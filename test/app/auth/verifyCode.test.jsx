@@ -52,6 +52,15 @@ describe('code entry', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('That code isn’t right. 3 tries left.');
   });
 
+  test('asks for a new code when the code is used or expired', async () => {
+    const { api } = await renderCodeScreen();
+    api.onPost('/auth/verify').reply(400, buildError('invalid_code'));
+
+    await enterCode('482913');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Ask for a new one/);
+  });
+
   test('starts a new code with a seventh digit, at no cost of an attempt', async () => {
     const { api } = await renderCodeScreen();
     api.onPost('/auth/verify').reply(400, buildError('invalid_code'));
