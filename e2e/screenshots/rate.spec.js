@@ -15,6 +15,9 @@ defineScreenshots('rate', async (context) => {
 
   await callApi(author, 'POST', `${postPath}/complete`);
   await page.reload();
+  await page.getByRole('button', { name: t('rate.send') }).click();
+  await captureScreen(page, 'rate-without-stars');
+
   await page.getByRole('radio', { name: t('rate.starCount', { count: 4 }) }).click();
   await page.getByRole('textbox').fill(POST_CONTENT[language].comment);
   await captureScreen(page, 'rate');

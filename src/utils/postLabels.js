@@ -1,9 +1,10 @@
+import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isTomorrow } from 'date-fns/isTomorrow';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
-import { formatCalendarDate } from './dates';
+import { formatCalendarDate, formatDate } from './dates';
 
 const MIN_DISTANCE_KM = 0.1;
 
@@ -22,5 +23,6 @@ export function formatNeededBy(neededBy) {
   if (isTomorrow(date)) {
     return t('post.neededByTomorrow');
   }
-  return t('post.neededByDate', { date: formatCalendarDate(date) });
+  const dateLabel = isThisYear(date) ? formatDate(date, 'shortDate') : formatCalendarDate(date);
+  return t('post.neededByDate', { date: dateLabel });
 }

@@ -12,7 +12,7 @@ test.each([
 
 describe.each(['00:30', '23:30'])('at %s local time', (time) => {
   test.each([
-    ['2027-01-19', 'By 19 January'],
+    ['2027-01-19', 'By 19 Jan'],
     ['2027-01-20', 'By today'],
     ['2027-01-21', 'By tomorrow'],
     ['2028-02-01', 'By 1 February 2028'],

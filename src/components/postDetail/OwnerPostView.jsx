@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { View } from 'react-native';
 
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useOwnerActions } from '../../hooks/posts/useOwnerActions';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { navigateBack } from '../../utils/navigation';
 import { OwnerActionConfirmation } from '../posts/OwnerActionConfirmation';
 import { Button } from '../ui/Button';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TEXT_LIMITS } from '../../constants/limits';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useRatingForm } from '../../hooks/ratings/useRatingForm';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { getPostAppearance } from '../../utils/conversationLabels';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { navigateBack } from '../../utils/navigation';

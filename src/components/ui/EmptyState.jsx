@@ -1,7 +1,7 @@
 import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { Headline } from './Headline';
 import { IconBadge } from './IconBadge';
 import { OrbitIllustration } from './OrbitIllustration';

@@ -77,7 +77,7 @@ function TabButton({ options, isSelected, onPress }) {
       accessibilityLargeContentTitle={label}
       onPress={onPress}
       className={clsx(
-        'min-h-11 min-w-11 flex-auto items-center justify-center rounded-full active:opacity-70',
+        'min-h-11 min-w-11 shrink grow items-center justify-center rounded-full active:opacity-70',
         isSelected ? 'bg-accent-soft' : 'bg-surface',
       )}
     >
