@@ -13,13 +13,13 @@ async function subscribeToMovingAlerts(openApp) {
 }
 
 test('a nearby post sends a push that opens it', async ({ openApp }) => {
-  const { page, neighbor } = await subscribeToMovingAlerts(openApp);
+  const { page, nearbyUser } = await subscribeToMovingAlerts(openApp);
   const token = await page.evaluate(() => window.fakeDevice.pushService.token);
   const uploadPromise = waitForTokenUpload(page, token);
   await page.getByRole('button', { name: 'Turn on notifications' }).click();
   await uploadPromise;
 
-  const post = await createPost(neighbor);
+  const post = await createPost(nearbyUser);
 
   const push = await waitForPush(token);
   expect(push.body).toBe(post.title);
@@ -31,7 +31,7 @@ test('a nearby post is mailed to an address that was confirmed by its link', asy
   openApp,
   page: webPage,
 }) => {
-  const { page, neighbor } = await subscribeToMovingAlerts(openApp);
+  const { page, nearbyUser } = await subscribeToMovingAlerts(openApp);
   const email = createEmailAddress();
   await page.getByRole('button', { name: 'Email' }).click();
   await page.getByLabel('Your email').fill(email);
@@ -40,7 +40,7 @@ test('a nearby post is mailed to an address that was confirmed by its link', asy
   await webPage.getByRole('button', { name: 'Confirm email' }).click();
   await expect(page.getByText('Your email is confirmed')).toBeVisible();
 
-  const post = await createPost(neighbor);
+  const post = await createPost(nearbyUser);
 
   await webPage.goto(findMailLink(await waitForMail(email, 2), `/p/${post.publicSlug}`));
   await expect(webPage.getByRole('heading', { name: post.title })).toBeVisible();

@@ -58,7 +58,7 @@ export const CHAT_CONTENT = {
   },
 };
 
-/** Creates a post of `requester` and a new neighbor's offer on it. */
+/** Creates a post of `requester` and a new user's offer on it. */
 export async function createOffer(requester, { name, ...postFields }) {
   const helper = await createNearbyUser(requester, name);
   const post = await createPost(requester, postFields);

@@ -40,7 +40,7 @@ defineScreenshots('mails', async ({ openApp, captureScreen, language }) => {
   const { homePoint, name, title } = CONTENT[language];
   const page = await openApp({ path: 'about:blank' });
   const user = await createUser({ homePoint });
-  const neighbor = await createNearbyUser(user, name);
+  const nearbyUser = await createNearbyUser(user, name);
   await callApi(user, 'PATCH', '/me', { language, timeZone: getNoonTimeZone() });
 
   const { email, confirmationMail } = await addEmailAddress(user);
@@ -53,12 +53,12 @@ defineScreenshots('mails', async ({ openApp, captureScreen, language }) => {
     categories: ['moving'],
     radiusKm: 1,
   });
-  await createPost(neighbor, { title });
+  await createPost(nearbyUser, { title });
   await page.setContent((await waitForMail(email, 2)).html);
   await captureScreen(page, 'mail-nearby-alert');
 
   const post = await createPost(user, { title });
-  const conversation = await callApi(neighbor, 'POST', `/posts/${post.id}/offers`);
+  const conversation = await callApi(nearbyUser, 'POST', `/posts/${post.id}/offers`);
   await sendUnreadReminder(conversation.id);
   await page.setContent((await waitForMail(email, 3)).html);
   await captureScreen(page, 'mail-unread-reminder');

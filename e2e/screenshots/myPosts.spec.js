@@ -7,10 +7,10 @@ import { defineScreenshots } from '../support/screenshots';
 
 defineScreenshots('my posts', async (context) => {
   const { openApp, captureScreen, t, language } = context;
-  const { author, helper, neighbor, post, postPath } = await createPostScenario(language);
+  const { author, helper, nearbyUser, post, postPath } = await createPostScenario(language);
   const { otherPosts } = POST_CONTENT[language];
   await callApi(helper, 'POST', `${postPath}/offers`);
-  await callApi(neighbor, 'POST', `${postPath}/offers`);
+  await callApi(nearbyUser, 'POST', `${postPath}/offers`);
   for (const fields of otherPosts) {
     await createPost(author, fields);
   }
@@ -26,7 +26,7 @@ defineScreenshots('my posts', async (context) => {
   await page.context().setOffline(true);
   await captureScreen(page, 'my-posts-offline');
 
-  const emptyPage = await openApp({ user: neighbor, path: '/my-posts' });
+  const emptyPage = await openApp({ user: nearbyUser, path: '/my-posts' });
   await emptyPage.getByText(t('myPosts.empty.noPosts.title')).waitFor();
   await captureScreen(emptyPage, 'my-posts-empty');
   await captureQueryStates(context, emptyPage, 'my-posts', '/me/posts');

@@ -10,9 +10,9 @@ function repeatToLimit(text, { maxLength }) {
 }
 
 defineScreenshots('post detail for a visitor', async ({ openApp, captureScreen, t, language }) => {
-  const { helper, neighbor, postPath } = await createPostScenario(language);
+  const { helper, nearbyUser, postPath } = await createPostScenario(language);
   await callApi(helper, 'POST', `${postPath}/offers`);
-  const page = await openApp({ user: neighbor, path: postPath });
+  const page = await openApp({ user: nearbyUser, path: postPath });
   const offerButton = getButton(page, t('postDetail.actions.offer'));
   await offerButton.waitFor();
   await captureScreen(page, 'post-detail');
@@ -34,9 +34,9 @@ defineScreenshots('post detail for a visitor', async ({ openApp, captureScreen, 
 defineScreenshots('unavailable post', async (context) => {
   const { openApp, captureScreen, t, language } = context;
   const scenario = await createPostScenario(language);
-  const { author, neighbor, postPath } = scenario;
+  const { author, nearbyUser, postPath } = scenario;
   await assignScenarioHelper(scenario);
-  const page = await openApp({ user: neighbor, path: postPath });
+  const page = await openApp({ user: nearbyUser, path: postPath });
   await getButton(page, t('postDetail.actions.browse')).waitFor();
   await captureScreen(page, 'post-detail-not-open');
 
@@ -49,30 +49,30 @@ defineScreenshots('unavailable post', async (context) => {
 });
 
 defineScreenshots('longest and blocked post', async ({ openApp, captureScreen, t, language }) => {
-  const { author, neighbor, postPath } = await createPostScenario(language);
+  const { author, nearbyUser, postPath } = await createPostScenario(language);
   const { title, body, longestName } = POST_CONTENT[language];
   await callApi(author, 'PATCH', '/me', { displayName: longestName });
   await callApi(author, 'PATCH', postPath, {
     title: repeatToLimit(title, TEXT_LIMITS.postTitle),
     body: repeatToLimit(body, TEXT_LIMITS.postBody),
   });
-  const page = await openApp({ user: neighbor, path: postPath });
+  const page = await openApp({ user: nearbyUser, path: postPath });
   await getCard(page, longestName).waitFor();
   await captureScreen(page, 'post-detail-longest');
 
-  await callApi(author, 'PUT', `/me/blocks/${neighbor.id}`);
+  await callApi(author, 'PUT', `/me/blocks/${nearbyUser.id}`);
   await page.reload();
   await getButton(page, t('actions.continue')).waitFor();
   await captureScreen(page, 'post-detail-blocked');
 });
 
 defineScreenshots('post detail for the owner', async ({ openApp, captureScreen, t, language }) => {
-  const { author, helper, neighbor, postPath } = await createPostScenario(language);
+  const { author, helper, nearbyUser, postPath } = await createPostScenario(language);
   const page = await openApp({ user: author, path: postPath });
   await getButton(page, t('postDetail.shareInvitation.action')).waitFor();
   await captureScreen(page, 'post-owner-published');
 
-  await callApi(neighbor, 'POST', `${postPath}/offers`);
+  await callApi(nearbyUser, 'POST', `${postPath}/offers`);
   await callApi(helper, 'POST', `${postPath}/offers`);
   await page.reload();
   await getCard(page, helper.displayName).waitFor();
@@ -93,8 +93,8 @@ defineScreenshots('post detail for the owner', async ({ openApp, captureScreen, 
 
 defineScreenshots('post with a helper', async ({ openApp, captureScreen, t, language }) => {
   const scenario = await createPostScenario(language);
-  const { author, helper, neighbor, postPath } = scenario;
-  await callApi(neighbor, 'POST', `${postPath}/offers`);
+  const { author, helper, nearbyUser, postPath } = scenario;
+  await callApi(nearbyUser, 'POST', `${postPath}/offers`);
   await assignScenarioHelper(scenario);
   const page = await openApp({ user: author, path: postPath });
   await getCard(page, helper.displayName).waitFor();

@@ -31,15 +31,15 @@ export const POST_CONTENT = {
   },
 };
 
-/** Creates a post in `language`, its author and two neighbors. */
+/** Creates a post in `language`, its author and two nearby users. */
 export async function createPostScenario(language) {
   const { names, title, body } = POST_CONTENT[language];
   const author = await createUser({ displayName: names[0], homePoint: KFAR_SABA_POINT });
   const helper = await createNearbyUser(author, names[1]);
-  const neighbor = await createNearbyUser(author, names[2]);
+  const nearbyUser = await createNearbyUser(author, names[2]);
   const neededBy = formatISO(startOfTomorrow(), { representation: 'date' });
   const post = await createPost(author, { title, body, neededBy });
-  return { author, helper, neighbor, post, postPath: `/posts/${post.id}` };
+  return { author, helper, nearbyUser, post, postPath: `/posts/${post.id}` };
 }
 
 /** Has the scenario's helper offer and be assigned. Returns the conversation. */
