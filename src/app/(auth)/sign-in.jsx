@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LanguageSwitch } from '../../components/auth/LanguageSwitch';
 import { LegalConsent } from '../../components/auth/LegalConsent';
@@ -19,8 +20,10 @@ const MIN_ILLUSTRATION_SIZE = 96;
 export default function SignInScreen() {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const form = usePhoneForm();
-  const illustrationSize = Math.min(height * 0.3, height - FORM_HEIGHT * fontScale);
+  const freeHeight = height - insets.top - insets.bottom - FORM_HEIGHT * fontScale;
+  const illustrationSize = Math.min(height * 0.3, freeHeight);
 
   return (
     <Screen isSurface>
