@@ -9,7 +9,7 @@ async function subscribeToMovingAlerts(openApp) {
   await page.getByRole('button', { name: 'I can help with' }).click();
   await page.getByRole('checkbox', { name: 'Moving' }).click();
   await expect.poll(() => callApi(user, 'GET', '/me/alerts')).toMatchObject({ isEnabled: true });
-  return { page, neighbor: await createNearbyUser(user) };
+  return { page, nearbyUser: await createNearbyUser(user) };
 }
 
 test('a nearby post sends a push that opens it', async ({ openApp }) => {
