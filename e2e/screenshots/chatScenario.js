@@ -1,4 +1,4 @@
-import { callApi, createNearbyUser, createPost, createUser } from '../support/api';
+import { callApi, createNearbyUser, createOffer, createPost, createUser } from '../support/api';
 import { emitEvents, sendMessages } from '../support/chat';
 
 export const CHAT_CONTENT = {
@@ -59,16 +59,16 @@ export const CHAT_CONTENT = {
 };
 
 /** Creates a post of `requester` and a new user's offer on it. */
-export async function createOffer(requester, { name, ...postFields }) {
+export async function createPostWithOffer(requester, { name, ...postFields }) {
   const helper = await createNearbyUser(requester, name);
   const post = await createPost(requester, postFields);
-  const conversation = await callApi(helper, 'POST', `/posts/${post.id}/offers`);
+  const conversation = await createOffer(helper, post);
   return { requester, helper, post, conversation };
 }
 
 export async function createFreshOffer(content) {
   const requester = await createUser({ displayName: content.requesterName });
-  return createOffer(requester, { name: content.helperName, title: content.title });
+  return createPostWithOffer(requester, { name: content.helperName, title: content.title });
 }
 
 export async function createActiveChat(content) {

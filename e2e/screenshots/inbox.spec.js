@@ -1,14 +1,14 @@
-import { callApi, createOffer, createUser } from '../support/api';
+import { callApi, createUser } from '../support/api';
 import { sendMessages } from '../support/chat';
 import { captureQueryStates } from '../support/queryStateScreenshots';
 import { defineScreenshots } from '../support/screenshots';
-import { CHAT_CONTENT, createActiveChat } from './chatScenario';
+import { CHAT_CONTENT, createActiveChat, createPostWithOffer } from './chatScenario';
 
 defineScreenshots('Inbox', async ({ openApp, captureScreen, t, language }) => {
   const content = CHAT_CONTENT[language];
   const { requester, helper, conversation } = await createActiveChat(content);
   for (const { text, ...offerFields } of content.otherOffers) {
-    const offer = await createOffer(requester, offerFields);
+    const offer = await createPostWithOffer(requester, offerFields);
     if (offer.post.category === 'other') {
       await callApi(requester, 'DELETE', `/posts/${offer.post.id}`);
     }
