@@ -88,7 +88,10 @@ defineScreenshots('Feed with the longest content', async ({ openApp, captureScre
     title: repeatToLimit(post.title, TEXT_LIMITS.postTitle),
     body: repeatToLimit(post.body, TEXT_LIMITS.postBody),
     neededBy: `${new Date().getFullYear() + 1}-09-28`,
-    author: { ...post.author, displayName: repeatToLimit(post.author.displayName, TEXT_LIMITS.displayName) },
+    author: {
+      ...post.author,
+      displayName: repeatToLimit(post.author.displayName, TEXT_LIMITS.displayName),
+    },
   };
   await captureScreen(await openFeed(openApp, [longestPost, ...otherPosts]), 'feed-longest');
 });
