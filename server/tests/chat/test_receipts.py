@@ -106,3 +106,13 @@ def test_mark_all_delivered_covers_only_what_the_user_received(conversation, mes
 
     assert list_marked_sequence_numbers(conversation, "delivered_at") == [1]
     assert list_marked_sequence_numbers(own_offer, "delivered_at") == [2]
+
+
+def test_mark_all_delivered_stops_after_the_newest_conversations(conversation, user, monkeypatch):
+    monkeypatch.setattr("neighborly.chat.services.receipts.MAX_CONVERSATIONS_PER_CONNECT", 1)
+    newer_conversation = create_conversation(post=conversation.post)
+
+    mark_all_delivered(user.id)
+
+    assert list_marked_sequence_numbers(newer_conversation, "delivered_at") == [1]
+    assert list_marked_sequence_numbers(conversation, "delivered_at") == []

@@ -45,3 +45,9 @@ def test_search_stays_within_the_radius_and_category(api_client):
     PostFactory(title="Fix a router", category="tech", point=get_point_north(4))
 
     assert search_posts(api_client, "router", category="tech") == [expected_post.id]
+
+
+def test_search_is_limited_to_60_per_minute(api_client):
+    responses = [api_client.get("/posts", {"searchQuery": "ladder"}) for _ in range(61)]
+
+    assert [response.status_code for response in responses] == [200] * 60 + [429]

@@ -30,6 +30,7 @@ from neighborly.api.requests import AuthenticatedRequest, validate_body, validat
 from neighborly.api.schema import describe_errors
 from neighborly.core.errors import ValidationFailedError
 from neighborly.core.pagination import paginate_queryset
+from neighborly.core.rate_limits import RateLimit, enforce_rate_limit
 from neighborly.core.serializers import serialize_instance
 from neighborly.posts.feed import FeedFilter, get_feed_page, list_pins
 from neighborly.posts.selectors import select_own_posts, set_distances
@@ -37,10 +38,15 @@ from neighborly.workflows.posts import edit_post, remove_post
 from neighborly.workflows.publishing import publish_post
 from neighborly.workflows.selectors import annotate_viewer_state
 
+# A search without matches reads every open post in the radius.
+SEARCH_LIMIT = RateLimit("search_posts", "60/minute")
+
 
 class PostListView(APIView):
     @extend_schema(
-        operation_id="listPosts", parameters=[FeedQuerySerializer], responses=PostPageSerializer
+        operation_id="listPosts",
+        parameters=[FeedQuerySerializer],
+        responses={200: PostPageSerializer, **describe_errors(429)},
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """List the open posts around `lat` and `lng`, or around the home point, newest first."""
@@ -66,7 +72,9 @@ class PostListView(APIView):
 
 class PinListView(APIView):
     @extend_schema(
-        operation_id="listPins", parameters=[FeedFilterQuerySerializer], responses=PinListSerializer
+        operation_id="listPins",
+        parameters=[FeedFilterQuerySerializer],
+        responses={200: PinListSerializer, **describe_errors(429)},
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         query = validate_query(FeedFilterQuerySerializer, request)
@@ -126,6 +134,8 @@ def _build_feed_filter(viewer: User, query: dict[str, Any]) -> FeedFilter:
             "lat and lng are required when the caller has no homePoint",
             field_errors={"lat": ["required"], "lng": ["required"]},
         )
+    if query["search_query"]:
+        enforce_rate_limit(SEARCH_LIMIT, viewer.id)
     return FeedFilter(
         viewer_id=viewer.id,
         center=center,

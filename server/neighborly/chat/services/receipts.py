@@ -15,6 +15,9 @@ from neighborly.chat.selectors import select_undelivered_conversations
 from neighborly.core.errors import NotFoundError
 from neighborly.core.events import emit_event_on_commit
 
+# Bounds the duration of a socket handshake. The next connection confirms the rest.
+MAX_CONVERSATIONS_PER_CONNECT = 50
+
 
 @transaction.atomic
 def mark_delivered(*, conversation_id: UUID, user_id: UUID, up_to_message_id: UUID) -> None:
@@ -37,7 +40,8 @@ def mark_read(*, conversation_id: UUID, user_id: UUID, up_to_message_id: UUID) -
 
 def mark_all_delivered(user_id: UUID) -> None:
     """Confirm what arrived while the user had no socket, locking one conversation at a time."""
-    for conversation in select_undelivered_conversations(user_id):
+    conversations = select_undelivered_conversations(user_id).order_by("-last_message_at")
+    for conversation in conversations[:MAX_CONVERSATIONS_PER_CONNECT]:
         message = conversation.messages.get(sequence_number=conversation.last_sequence_number)
         mark_delivered(
             conversation_id=conversation.id, user_id=user_id, up_to_message_id=message.id
