@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { getLeftToRightRowStyle } from '../../utils/direction';
 import { offsetPoint } from '../../utils/geo';
+import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
@@ -38,6 +39,7 @@ export function PointStepper({ point, onChange }) {
           />
         ))}
       </View>
+      <AppText variant="label">{t('pointPicker.stepSize')}</AppText>
       <SegmentedControl
         label={t('pointPicker.stepSize')}
         options={STEP_OPTIONS_KM.map((value) => ({
