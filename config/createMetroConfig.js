@@ -9,6 +9,10 @@ const VIRTUALENV_PATTERN = /(^|[\\/])server[\\/]\.venv([\\/].*)?$/;
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.resolver.blockList = [...config.resolver.blockList, VIRTUALENV_PATTERN];
+  // Babel's module transform shares its helpers between modules, which makes the bytecode smaller.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: false, inlineRequires: false },
+  });
 
   return withNativeWind(config, NATIVEWIND_OPTIONS);
 }

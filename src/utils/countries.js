@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { getCountryCallingCode } from 'libphonenumber-js';
+import { getCountryCallingCode } from 'libphonenumber-js/min';
 
 import englishNames from '../../assets/locales/en/countryNames.json';
 import hebrewNames from '../../assets/locales/he/countryNames.json';

@@ -1,4 +1,4 @@
-import { parseIncompletePhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parseIncompletePhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 const NO_BREAK_SPACE = '\u00A0';
 

@@ -1,4 +1,4 @@
-import { parseDigits } from 'libphonenumber-js';
+import { parseDigits } from 'libphonenumber-js/min';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OtpInput } from 'react-native-otp-entry';
