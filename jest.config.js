@@ -42,5 +42,6 @@ module.exports = {
   testTimeout: 600_000,
   // Jest retains each file's modules, and a worker with a large heap is slow to exit.
   workerIdleMemoryLimit: '1GB',
+  maxWorkers: '100%',
   projects: [...PLATFORMS.map(createPlatformProject), ...NODE_PROJECT_NAMES.map(createNodeProject)],
 };

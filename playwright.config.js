@@ -12,7 +12,7 @@ function createWebServer(command, url) {
 module.exports = defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: 2,
+  workers: '75%',
   reporter: 'list',
   use: {
     baseURL: APP_URL,
